@@ -4,7 +4,7 @@ import { waitForDelay } from '../utils/delay';
 
 // Outside the app's prefix, so that it survives "Delete all data" as a store account does.
 const STORAGE_KEY = 'fakeBilling:entitlement';
-const SLOW_DELAY_MS = 8000;
+const SLOW_DELAY_MS = 30000;
 const TRIAL_DAYS = 7;
 
 const PLANS = [

@@ -78,10 +78,10 @@ export function listShortCodes(gtin) {
 }
 
 /** Returns the `parseBarcode` result for a stored `gtin` whose printed form is not known. */
-export const createBarcodeFromGtin = (gtin) => ({
-  gtin,
-  displayCode: gtin.replace(/^(0{6}|0{1,2})/, ''),
-});
+export function createBarcodeFromGtin(gtin) {
+  const forms = GTIN_LENGTHS.map((length) => gtin.slice(-length));
+  return { gtin, displayCode: forms.find((form) => parseBarcode(form)?.gtin === gtin) };
+}
 
 /** Returns the five-digit item number of a store-printed label (UPC-A starting with 2), or null. */
 export const getStoreItemNumber = (gtin) => (gtin.startsWith('002') ? gtin.slice(3, 8) : null);

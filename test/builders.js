@@ -77,3 +77,6 @@ export const buildCheck = (gtin, fields) =>
     recallNumbers: [],
     ...fields,
   });
+
+export const RECALLED_BARCODE = parseBarcode('012345678905');
+export const CLEAN_BARCODE = parseBarcode('098765432105');

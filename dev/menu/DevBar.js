@@ -24,6 +24,12 @@ export default function DevBar({ state }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { alignItems: 'center', padding: 6, backgroundColor: '#4C1D95' },
+  bar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 44,
+    padding: 6,
+    backgroundColor: '#4C1D95',
+  },
   label: { color: '#FFFFFF', fontSize: 12, fontWeight: '700' },
 });

@@ -4,10 +4,12 @@ import { waitForDelay } from '../../utils/delay';
 import { answerRequest, createErrorResponse } from './answerRequest';
 
 const INITIAL_DATA_AGE_DAYS = 5;
+const STALL_DELAY_MS = 60 * 60 * 1000;
 
 const FAULT_RESPONSES = {
   rateLimit: createErrorResponse(429, 'OVER_RATE_LIMIT', 'You have exceeded your rate limit.'),
   serverError: createErrorResponse(500, 'SERVER_ERROR', 'Check your request and try again'),
+  stall: createErrorResponse(504, 'GATEWAY_TIMEOUT', 'Gateway timeout'),
   captivePortal: { status: 200, data: '<html><body>Sign in to Wi-Fi</body></html>' },
 };
 
@@ -42,6 +44,7 @@ export function createFakeOpenFda({ reports = [], latencyMs = 0 } = {}) {
       fake.requests.push({ url, time: Date.now(), config });
       const fault = await (typeof fake.fault === 'function' ? fake.fault(url) : fake.fault);
       if (fault === 'offline') throw new AxiosError('Network Error', 'ERR_NETWORK');
+      if (fault === 'stall') await waitUnlessAborted(STALL_DELAY_MS, config.signal);
       if (fault === 'timeout') {
         await waitUnlessAborted(config.timeout, config.signal);
         throw new AxiosError(`timeout of ${config.timeout}ms exceeded`, 'ECONNABORTED');

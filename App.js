@@ -6,11 +6,14 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch, useSelector } from 'react-redux';
 import Toast from './components/Toast';
+import { DARK_THEME, LIGHT_THEME } from './constants/theme';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
 import { ServicesContext } from './hooks/useServices';
+import { ThemeContext } from './hooks/useTheme';
 import RootNavigator from './navigation/RootNavigator';
 import CrashScreen from './screens/startup/CrashScreen';
 import LoadErrorScreen from './screens/startup/LoadErrorScreen';
@@ -46,12 +49,15 @@ function AppContent() {
 /** `services` is all of the app's I/O; see services/createServices.js. */
 export default function App({ services }) {
   const [store] = useState(() => createAppStore(services));
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <SafeAreaProvider>
-          <AppContent />
-        </SafeAreaProvider>
+        <ThemeContext value={theme}>
+          <SafeAreaProvider>
+            <AppContent />
+          </SafeAreaProvider>
+        </ThemeContext>
       </Provider>
     </ServicesContext>
   );

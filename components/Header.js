@@ -21,14 +21,14 @@ export default function Header({ title, subtitle, onBack, trailing, color, isExt
         {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
         <View style={styles.titles}>
           {title && (
-            <AppText role="heading" variant="title" color={colors.onDark} numberOfLines={1}>
+            <AppText role="heading" variant="title" color={colors.onDark} numberOfLines={2}>
               {title}
             </AppText>
           )}
           {subtitle && (
             <AppText
               variant="caption"
-              color={title ? colors.onDarkMuted : colors.onDark}
+              color={color ? colors.onDark : colors.onDarkMuted}
               numberOfLines={2}
               style={!title && styles.loneSubtitle}
             >

@@ -15,7 +15,8 @@ const REASON_PREVIEW_LENGTH = 90;
 export default function RecallCard({ recall, searchWords = [], otherProductCount = 0, onPress }) {
   const { colors } = useTheme();
   const hazardLabel = getHazardLabel(recall.reason);
-  const hazard = hazardLabel ?? truncateText(recall.reason, REASON_PREVIEW_LENGTH);
+  const hazard =
+    hazardLabel ?? truncateText(recall.reason.replace(/\.$/, ''), REASON_PREVIEW_LENGTH);
   const highlightWords = (text) => ({ text, ranges: findWordRanges(text, searchWords) });
   return (
     <Card variant="listItem" onPress={() => onPress(recall)}>

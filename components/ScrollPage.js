@@ -5,12 +5,13 @@ import { CARD_GAP, PAGE_PADDING } from '../constants/theme';
 
 // Leaves room for the focused field's label.
 const FOCUSED_FIELD_OFFSET = 48;
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 /**
  * A scrolling column of cards under an optional `banner`. When the keyboard shrinks it, it scrolls
  * to the focused field. `isAtScreenBottom` keeps its end clear of the home bar.
  */
-export default function ScrollPage({ banner, isAtScreenBottom, style, children }) {
+export default function ScrollPage({ banner, isAtScreenBottom, style, onScroll, children }) {
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
@@ -28,6 +29,8 @@ export default function ScrollPage({ banner, isAtScreenBottom, style, children }
     <ScrollView
       ref={scrollViewRef}
       onLayout={handleLayout}
+      onScroll={onScroll}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.fill}
     >

@@ -76,9 +76,6 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     color: colors.heading,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: 15,
-    // The box shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
 }));

@@ -1,5 +1,6 @@
 import { removeDuplicates } from '../utils/collections';
 
+const ZERO_CHAR_CODE = '0'.charCodeAt(0);
 const GTIN_LENGTH = 14;
 const GTIN_LENGTHS = [8, 12, 13, 14];
 const PRINTED_GROUP_PATTERNS = {
@@ -11,16 +12,19 @@ const PRINTED_GROUP_PATTERNS = {
 
 const extractDigits = (text) => text.normalize('NFKC').replace(/\D/g, '');
 
-/** Appends the GS1 check digit to `body`. */
-export function appendCheckDigit(body) {
+/** Computes the GS1 check digit for the first `bodyLength` of `digits`. */
+function computeCheckDigit(digits, bodyLength) {
   let sum = 0;
-  for (let index = 0; index < body.length; index += 1) {
-    sum += Number(body[body.length - 1 - index]) * (index % 2 === 0 ? 3 : 1);
+  for (let index = 0; index < bodyLength; index += 1) {
+    sum += (digits.charCodeAt(index) - ZERO_CHAR_CODE) * ((bodyLength - index) % 2 === 1 ? 3 : 1);
   }
-  return body + ((10 - (sum % 10)) % 10);
+  return (10 - (sum % 10)) % 10;
 }
 
-export const hasValidCheckDigit = (digits) => appendCheckDigit(digits.slice(0, -1)) === digits;
+export const appendCheckDigit = (body) => body + computeCheckDigit(body, body.length);
+
+export const hasValidCheckDigit = (digits) =>
+  digits.endsWith(computeCheckDigit(digits, digits.length - 1));
 
 function expandUpcE(digits) {
   const [system, a, b, c, d, e, mode, check] = digits;
@@ -86,8 +90,9 @@ export function createBarcodeFromGtin(gtin) {
 /** Returns the five-digit item number of a store-printed label (UPC-A starting with 2), or null. */
 export const getStoreItemNumber = (gtin) => (gtin.startsWith('002') ? gtin.slice(3, 8) : null);
 
-/** Groups the digits as they are printed under the bars. */
+/** Groups the digits as they are printed under the bars. A scanner may add a 0 to a UPC-A. */
 export function formatBarcode(displayCode) {
-  const [, ...groups] = displayCode.match(PRINTED_GROUP_PATTERNS[displayCode.length]);
+  const digits = displayCode.replace(/^0(?=\d{12}$)/, '');
+  const [, ...groups] = digits.match(PRINTED_GROUP_PATTERNS[digits.length]);
   return groups.join(' ');
 }

@@ -1,7 +1,10 @@
+import { HOUR_MS } from '../constants/limits';
 import { compareLatestFirst, removeDuplicates } from '../utils/collections';
-import { getWeekEnd, getWeekStart } from '../utils/dates';
+import { getWeekEnd, getWeekStart, isWithinLast } from '../utils/dates';
 import { foldText } from '../utils/text';
 import { findLatestVerdict } from './checkHistory';
+
+const foldForFilter = (text) => foldText(text).replace(/'/g, '');
 
 export function createItem(id, createdAt) {
   return {
@@ -22,6 +25,12 @@ export function getItemStatus(item, latestVerdict) {
   return latestVerdict?.verdict ?? 'unchecked';
 }
 
+function getSortRank(item, status, hasNewRecall) {
+  if (!isInPantry(item)) return 3;
+  if (status !== 'red') return 2;
+  return hasNewRecall ? 0 : 1;
+}
+
 /** Joins an item with what is derived from the check `history` of its barcode. */
 export function createPantryEntry(item, history) {
   const latestVerdict = findLatestVerdict(history);
@@ -38,34 +47,37 @@ export function createPantryEntry(item, history) {
     checkedAt: latestVerdict?.checkedAt ?? null,
     isRecalled: status === 'red' && isInPantry(item),
     hasNewRecall,
+    sortRank: getSortRank(item, status, hasNewRecall),
+    createdTime: Date.parse(item.createdAt),
+    filterText: foldForFilter(`${item.name} ${item.brand ?? ''}`),
   };
 }
 
 export const compareByCreationTime = (first, second) =>
   compareLatestFirst(first.createdAt, second.createdAt) || compareLatestFirst(first.id, second.id);
 
-function getSortRank({ item, isRecalled, hasNewRecall }) {
-  if (isRecalled) return hasNewRecall ? 0 : 1;
-  return isInPantry(item) ? 2 : 3;
+/** Returns the store of the latest item that was added in the last hour, if there is one. */
+export function findTripStore(items, now) {
+  const tripItems = items.filter(
+    (item) => item.store && isWithinLast(HOUR_MS, item.createdAt, now),
+  );
+  return tripItems.sort(compareByCreationTime)[0]?.store;
 }
 
 /** Recalled items first and consumed items last; the latest addition first within each group. */
 export const sortPantryEntries = (entries) =>
   [...entries].sort(
     (first, second) =>
-      getSortRank(first) - getSortRank(second) || compareByCreationTime(first.item, second.item),
+      first.sortRank - second.sortRank ||
+      second.createdTime - first.createdTime ||
+      compareByCreationTime(first.item, second.item),
   );
-
-const foldForFilter = (text) => foldText(text).replace(/'/g, '');
 
 /** Keeps the entries whose name or brand contains every word of `nameText`. */
 export function filterEntriesByName(entries, nameText) {
   const words = foldForFilter(nameText).split(/\s+/).filter(Boolean);
   if (words.length === 0) return entries;
-  return entries.filter(({ item }) => {
-    const itemText = foldForFilter(`${item.name} ${item.brand ?? ''}`);
-    return words.every((word) => itemText.includes(word));
-  });
+  return entries.filter(({ filterText }) => words.every((word) => filterText.includes(word)));
 }
 
 /** `filter` is all, recalled or thisWeek. */

@@ -13,19 +13,20 @@ const ITEM_LENGTH = 12;
 const CORE_LENGTH = 10;
 const MIN_CODE_LENGTH = 7;
 const MAX_CODE_LENGTH = 14;
-const LABEL_LOOKBEHIND_LENGTH = 200;
-const SHORT_CODE_SHAPES = ['8', '4-4', '1-6-1', '7-1'];
+const SHORT_CODE_SHAPES = ['8', '4-4', '1-6-1', '7-1', '7'];
 const PHONE_NUMBER_SHAPE = '3-3-4';
 
 const DIGIT_RUN_PATTERN = /\d+(?:[\s.\-–—_]{1,4}\d+)*/g;
 const BARCODE_LABEL = '(?:upc|bar ?code|gtin|\\bean\\b)';
 const LABEL_FILLER = '(?:\\W|numbers?|codes?|nos?|and|or|s\\b)';
 const OTHER_LABEL = '\\b(?:lots?|batch(?:es)?|tel|phone|fax|call|dates?|exp|by)';
-const BARCODE_LABEL_SUFFIX = new RegExp(`${BARCODE_LABEL}${LABEL_FILLER}*$`, 'i');
-// The lookbehind exempts a table header such as "UPC / Lot", whose first number may be either.
-const OTHER_LABEL_SUFFIX = new RegExp(
-  `${OTHER_LABEL}(?<!${BARCODE_LABEL}\\D*)(?:${LABEL_FILLER}|\\d{7,}\\b)*$`,
-  'i',
+const LONG_NUMBER = '\\b\\d{7,}\\b';
+// Both patterns test the text before an index; see `isPrecededBy`.
+const BARCODE_LABEL_LOOKBEHIND = new RegExp(`(?<=${BARCODE_LABEL}${LABEL_FILLER}{0,20})`, 'iy');
+// The inner lookbehind exempts a table header such as "UPC / Lot", whose first number may be either.
+const OTHER_LABEL_LOOKBEHIND = new RegExp(
+  `(?<=(?<!${BARCODE_LABEL}\\D{0,200})${OTHER_LABEL}(?:${LABEL_FILLER}|${LONG_NUMBER}){0,60})`,
+  'iy',
 );
 const STORE_LABEL_PATTERNS = [
   // The price is masked or zero: 2-11636-XXXXX, 21163600000.
@@ -34,8 +35,20 @@ const STORE_LABEL_PATTERNS = [
   /(?:upc|plu)\W{0,3}2[ -]?(\d{5})(?:\d{5})?(?!\d)/gi,
 ];
 
-const isPrecededBy = (suffixPattern, text, index) =>
-  suffixPattern.test(text.slice(Math.max(0, index - LABEL_LOOKBEHIND_LENGTH), index));
+function isPrecededBy(lookbehind, text, index) {
+  lookbehind.lastIndex = index;
+  return lookbehind.test(text);
+}
+
+/** Returns the `{ digits, start, end }` of each group in a DIGIT_RUN_PATTERN match. */
+function listGroups(run) {
+  let offset = 0;
+  return run[0].split(/\D+/).map((digits) => {
+    const start = run[0].indexOf(digits, offset);
+    offset = start + digits.length;
+    return { digits, start: run.index + start, end: run.index + offset };
+  });
+}
 
 /**
  * Lists every span of adjacent digit groups in `run` that has the length of a barcode, because
@@ -43,22 +56,22 @@ const isPrecededBy = (suffixPattern, text, index) =>
  * of digits from the start of the run to the end of the span.
  */
 function listSpans(run) {
-  const groups = [...run[0].matchAll(/\d+/g)];
+  const groups = listGroups(run);
   const spans = [];
   let digitEnd = 0;
-  groups.forEach((lastGroup, lastIndex) => {
-    digitEnd += lastGroup[0].length;
-    const end = run.index + lastGroup.index + lastGroup[0].length;
+  groups.forEach(({ digits: lastDigits, end }, lastIndex) => {
+    digitEnd += lastDigits.length;
     let digits = '';
     let shape = '';
     for (let index = lastIndex; index >= 0; index -= 1) {
       const group = groups[index];
-      digits = group[0] + digits;
+      digits = group.digits + digits;
       if (digits.length > MAX_CODE_LENGTH) break;
-      shape = shape ? `${group[0].length}-${shape}` : String(group[0].length);
-      if (digits.length < MIN_CODE_LENGTH) continue;
-      const isComplete = digits.length >= ITEM_LENGTH && hasValidCheckDigit(digits);
-      spans.push({ digits, shape, isComplete, digitEnd, start: run.index + group.index, end });
+      shape = shape ? `${group.digits.length}-${shape}` : String(group.digits.length);
+      if (digits.length >= CORE_LENGTH || SHORT_CODE_SHAPES.includes(shape)) {
+        const isComplete = digits.length >= ITEM_LENGTH && hasValidCheckDigit(digits);
+        spans.push({ digits, shape, isComplete, digitEnd, start: group.start, end });
+      }
     }
   });
   return spans;
@@ -69,7 +82,7 @@ function findClaimedCoreEnds(spans, text) {
   const coreEnds = new Set();
   for (const { isComplete, shape, digitEnd, start } of spans) {
     if (isComplete) coreEnds.add(digitEnd - 1);
-    if (shape === PHONE_NUMBER_SHAPE && !isPrecededBy(BARCODE_LABEL_SUFFIX, text, start)) {
+    if (shape === PHONE_NUMBER_SHAPE && !isPrecededBy(BARCODE_LABEL_LOOKBEHIND, text, start)) {
       coreEnds.add(digitEnd);
     }
   }
@@ -92,10 +105,9 @@ function readIncompleteCode({ digits, digitEnd }, claimedCoreEnds) {
   return identifiers;
 }
 
+/** Seven digits, which lack the check digit, count only under a barcode label. */
 function readShortCode({ digits, shape, start }, text) {
-  const isShortCode =
-    SHORT_CODE_SHAPES.includes(shape) ||
-    (shape === '7' && isPrecededBy(BARCODE_LABEL_SUFFIX, text, start));
+  const isShortCode = shape !== '7' || isPrecededBy(BARCODE_LABEL_LOOKBEHIND, text, start);
   return isShortCode ? [`short:${digits}`] : [];
 }
 
@@ -108,21 +120,23 @@ function readSpan(span, text, claimedCoreEnds) {
   const isLotOrDate =
     identifiers.length > 0 &&
     !span.shape.includes('-') &&
-    isPrecededBy(OTHER_LABEL_SUFFIX, text, span.start);
+    isPrecededBy(OTHER_LABEL_LOOKBEHIND, text, span.start);
   return isLotOrDate ? [] : identifiers;
 }
 
-function readDigitRun(run, text) {
-  if (run[0].length < MIN_CODE_LENGTH) return [];
-  const spans = listSpans(run);
-  const claimedCoreEnds = findClaimedCoreEnds(spans, text);
-  return spans.flatMap((span) =>
-    readSpan(span, text, claimedCoreEnds).map((identifier) => ({
-      identifier,
-      start: span.start,
-      end: span.end,
-    })),
-  );
+function readDigitRuns(text) {
+  const printedCodes = [];
+  for (const run of text.matchAll(DIGIT_RUN_PATTERN)) {
+    if (run[0].length < MIN_CODE_LENGTH) continue;
+    const spans = listSpans(run);
+    const claimedCoreEnds = findClaimedCoreEnds(spans, text);
+    for (const span of spans) {
+      for (const identifier of readSpan(span, text, claimedCoreEnds)) {
+        printedCodes.push({ identifier, start: span.start, end: span.end });
+      }
+    }
+  }
+  return printedCodes;
 }
 
 function readStoreLabels(text) {
@@ -133,7 +147,4 @@ function readStoreLabels(text) {
   }));
 }
 
-export function findPrintedCodes(text) {
-  const runs = [...text.matchAll(DIGIT_RUN_PATTERN)];
-  return [...runs.flatMap((run) => readDigitRun(run, text)), ...readStoreLabels(text)];
-}
+export const findPrintedCodes = (text) => [...readDigitRuns(text), ...readStoreLabels(text)];

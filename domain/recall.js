@@ -52,7 +52,7 @@ export function sortRecallsByUrgency(recalls) {
       isOpenRecall(second) - isOpenRecall(first) ||
       getRecallClass(first).rank - getRecallClass(second).rank ||
       compareByReportDate(first, second) ||
-      first.recallNumber.localeCompare(second.recallNumber),
+      (first.recallNumber < second.recallNumber ? -1 : 1),
   );
 }
 

@@ -30,16 +30,22 @@ function buildDateClause(today, monthCount) {
 /** axios sends a space as "+" and leaves ":" unescaped. */
 const countEncodedBytes = (query) => encodeURIComponent(query).replace(/%20|%3A/g, '+').length;
 
-/** Yields consecutive batches of `values` whose `buildQuery(batch)` fits in one URL. */
+/**
+ * Yields consecutive batches of `values` whose `buildQuery(batch)` fits in one URL. A batch's query
+ * is never longer than its values' own queries together.
+ */
 export function* splitIntoBatches(values, buildQuery) {
   let batch = [];
+  let batchBytes = 0;
   for (const value of values) {
-    const isFull = countEncodedBytes(buildQuery([...batch, value])) > MAX_ENCODED_QUERY_BYTES;
-    if (isFull && batch.length > 0) {
+    const valueBytes = countEncodedBytes(buildQuery([value]));
+    if (batch.length > 0 && batchBytes + valueBytes > MAX_ENCODED_QUERY_BYTES) {
       yield batch;
       batch = [];
+      batchBytes = 0;
     }
     batch.push(value);
+    batchBytes += valueBytes;
   }
   if (batch.length > 0) yield batch;
 }

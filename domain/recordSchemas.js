@@ -14,15 +14,20 @@ import { hasValidCheckDigit, parseBarcode } from './barcode';
 /** The version of the stored records and of the export file. See docs/data.md. */
 export const FORMAT_VERSION = 1;
 
-const createPatternSchema = (pattern) => v.pipe(v.string(), v.regex(pattern));
+// One step instead of a pipe: a large pantry has some 100,000 such values to validate at launch.
+const createStringSchema = (isValid) =>
+  v.custom((value) => typeof value === 'string' && isValid(value));
+const createPatternSchema = (pattern) => createStringSchema((text) => pattern.test(text));
 const createRangeSchema = (min, max) =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
-const IdSchema = v.pipe(v.string(), v.uuid());
-const GtinSchema = v.pipe(createPatternSchema(/^\d{14}$/), v.check(hasValidCheckDigit));
-const DateSchema = v.pipe(v.string(), v.check(isCalendarDate));
+const IdSchema = createPatternSchema(v.UUID_REGEX);
+const GtinSchema = createStringSchema((text) => /^\d{14}$/.test(text) && hasValidCheckDigit(text));
+const DateSchema = createStringSchema(isCalendarDate);
 // Always UTC with milliseconds, so that timestamps compare as strings.
-const TimestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.regex(/\.\d{3}Z$/));
+const TimestampSchema = createPatternSchema(
+  /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3])(:[0-5]\d){2}\.\d{3}Z$/,
+);
 // Every recall number has a digit, which also keeps "__proto__" from becoming an object key.
 const RecallNumberSchema = createPatternSchema(/\d|^event-/);
 const RecallNumbersSchema = v.array(RecallNumberSchema);

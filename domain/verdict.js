@@ -1,6 +1,9 @@
+import { STALE_RESULT_AGE_MS } from '../constants/limits';
 import { compareLatestFirst, removeDuplicatesBy } from '../utils/collections';
 import { getStoreItemNumber } from './barcode';
 import { getRecallNumber, sortRecallsByUrgency } from './recall';
+
+export const isStale = (timestamp, now) => now - Date.parse(timestamp) > STALE_RESULT_AGE_MS;
 
 /** Returns the most recently fetched copy of each recall, most urgent first. */
 export function mergeRecalls(...recallLists) {

@@ -31,6 +31,7 @@ function addBarcodeRecords(records, barcode, index) {
     buildCheck(gtin, {
       checkedAt: getPastTimestamp(24 * (checkIndex + 1)),
       recallNumbers: recall ? [recall.recallNumber] : [],
+      sourceUpdatedAt: toLocalDate(getPastTimestamp(24 * (checkIndex + 5))),
     }),
   );
 }

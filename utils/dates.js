@@ -17,8 +17,9 @@ export const getWeekEnd = (weekStart) => addToDate(weekStart, 6, 'day');
 
 /** Whether `text` is YYYY-MM-DD and exists: Date.parse rolls February 30 over to March. */
 export function isCalendarDate(text) {
-  const time = /^\d{4}-\d\d-\d\d$/.test(text) ? Date.parse(text) : NaN;
-  return new Date(time).getUTCDate() === Number(text.slice(8));
+  if (!/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
+  const day = Number(text.slice(8));
+  return day <= 28 || new Date(text).getUTCDate() === day;
 }
 
 /** A timestamp after `now` is outside the window, so a clock set back cannot extend a wait. */

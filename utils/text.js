@@ -1,10 +1,11 @@
-/** Lower-cases `text`, removes accents and straightens apostrophes. */
-export const foldText = (text) =>
+const foldNonAscii = (text) =>
   text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’ʼ`]/g, "'")
-    .toLowerCase();
+    .replace(/[‘’ʼ]/g, "'");
+
+/** Lower-cases `text`, removes accents and straightens apostrophes. */
+export const foldText = (text) => text.replace(/[^ -~]+/g, foldNonAscii).toLowerCase();
 
 /** Shortens `text` to at most `maxLength` characters, at a word boundary when there is one. */
 export function truncateText(text, maxLength) {

@@ -11,6 +11,11 @@ function serveDecoderLocally() {
   prepareZXingModule({ overrides: { locateFile: () => wasmUri } });
 }
 
+// A field's own border shows the focus, as on a phone.
+function hideInputOutlines() {
+  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
+}
+
 async function convertToDataUri(uri) {
   const blob = await (await fetch(uri)).blob();
   return new Promise((resolve) => {
@@ -69,6 +74,7 @@ const fileSharing = {
 
 export function createBrowserServices(namespace, { device }) {
   serveDecoderLocally();
+  hideInputOutlines();
   return {
     photoStorage: createPhotoStorage(`file/${namespace}/photos/`),
     snapshotFile: createSnapshotFile(`file/${namespace}/snapshot`),

@@ -6,10 +6,10 @@ const encodeBarcode = require('jsbarcode');
 const BARCODE_VIDEO_PATH = path.join(tmpdir(), 'pantryflag-barcode.y4m');
 const WIDTH = 480;
 const HEIGHT = 854;
-const MODULE_WIDTH = 3;
-const BAR_HEIGHT = 130;
+const MODULE_WIDTH = 2;
+const BAR_HEIGHT = 100;
 const LABEL_MARGIN = 32;
-const CENTER_Y = 400;
+const CENTER_Y = 388;
 const LUMA = { shelf: 96, label: 235, bar: 24 };
 const NEUTRAL_CHROMA = 128;
 

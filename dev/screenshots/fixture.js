@@ -32,6 +32,7 @@ function createDriver(page, devTools) {
     tap: (name, role = 'button') =>
       findVisible(page.getByRole(role, { name, exact: typeof name === 'string' })).click(),
     tapText: (text) => findText(text).click(),
+    tapFirstText: (text) => page.getByText(text).filter({ visible: true }).first().click(),
     openTab: (name) => app.tap(new RegExp(`^${name}`), 'tab'),
     fill: (label, text) => findField(label).fill(text),
     waitForText: (text) => expect(findText(text)).toBeVisible(),

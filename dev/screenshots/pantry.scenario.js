@@ -55,7 +55,7 @@ test('a stocked pantry', async ({ app }) => {
   await app.tapText('Spent this week');
   await app.capture('spending', 'Weekly average');
   await app.tap('Back');
-  await app.tapText('Creamy Peanut Butter');
+  await app.tapFirstText('Creamy Peanut Butter');
   await app.tapText('Used up or thrown away');
   await app.capture('item-used-up', 'It’s no longer rechecked');
 });
@@ -76,6 +76,6 @@ test('Recheck all', async ({ app }) => {
   await app.capture('recheck-summary', 'turned red');
   await app.tap('Done');
   await app.capture('recheck-unavailable', 'Available again');
-  await app.tapText('Baby spinach');
+  await app.tapFirstText('Baby spinach');
   await app.capture('item-similar', 'They match this item’s name');
 });

@@ -33,8 +33,8 @@ module.exports = defineConfig({
     command: `node dev/start.js --port ${PORT}`,
     cwd: ROOT_DIRECTORY,
     port: PORT,
-    reuseExistingServer: !process.env.CI,
     timeout: STARTUP_TIMEOUT_MS,
-    env: { EXPO_UNSTABLE_HEADLESS: '1' },
+    // CI turns off watch mode, whose reload indicator would appear in the images.
+    env: { CI: '1', EXPO_UNSTABLE_HEADLESS: '1' },
   },
 });

@@ -47,7 +47,7 @@ test('photos after a purchase', async ({ app }) => {
   await app.tap('Add an item by hand');
   await app.fill('Name', 'Rolled Oats');
   await app.tap('Add a photo');
-  await app.capture('paywall-photos', 'Renews until you cancel');
+  await app.capture('paywall-photos', 'Billed each week');
   await app.tap('Start free trial');
   await app.capture('paywall-success', 'You’re on Pro');
   await app.tap('Continue');

@@ -3,7 +3,7 @@ const { test } = require('./fixture');
 const scrollToEnd = (app) =>
   app.page
     .getByTestId('search-results')
-    .evaluate((list) => list.scrollTo({ top: list.scrollHeight }));
+    .evaluate((list) => Object.assign(list, { scrollTop: list.scrollHeight }).scrollTop);
 
 test('search results', async ({ app }) => {
   await app.completeOnboarding();
@@ -56,6 +56,6 @@ test('recall detail', async ({ app }) => {
   await app.fill('Find your lot', 'zz99');
   await app.capture('recall-detail-lot-missing', 'Read the full list');
   await app.tap('Mark pantry items');
-  await app.tap(/Baby spinach/, 'checkbox');
+  await app.tapFirstText('Rolled Oats');
   await app.capture('mark-items', 'A marked item stays red');
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createCodeArbitrary, createDigitsArbitrary } from '../../test/arbitraries';
 import { createBarcodeFromGtin, formatBarcode, listShortCodes, parseBarcode } from '../barcode';
 
@@ -64,6 +64,10 @@ test('the display code made from a GTIN parses to that GTIN', () => {
     }),
     { examples: [['01234565']] },
   );
+});
+
+test('a UPC-A read as an EAN-13 is shown as the package prints it', () => {
+  expect(formatBarcode('0012345678905')).toBe('0 12345 67890 5');
 });
 
 test('a code is shown in its printed groups', () => {

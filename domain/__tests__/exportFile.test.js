@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { generateRecords } from '../../test/generateRecords';
 import { buildItem } from '../../test/builders';
 import { indexBy } from '../../utils/collections';

@@ -1,5 +1,6 @@
+import { HOUR_MS } from '../../constants/limits';
 import { buildCheck, buildItem, CLEAN_BARCODE } from '../../test/builders';
-import { createPantryEntry, sortPantryEntries } from '../pantry';
+import { createPantryEntry, findTripStore, sortPantryEntries } from '../pantry';
 
 const { gtin } = CLEAN_BARCODE;
 
@@ -15,6 +16,12 @@ test('a second recall is new although the first was acknowledged', () => {
   const item = buildItem({ barcode: gtin, acknowledgedRecallNumbers: ['F-1'] });
   const history = [buildCheck(gtin, { recallNumbers: ['F-1', 'F-2'] })];
   expect(createPantryEntry(item, history).hasNewRecall).toBe(true);
+});
+
+test('a shopping trip’s store is offered for one hour', () => {
+  const items = [buildItem({ store: 'Corner Market' })];
+  const stores = [HOUR_MS - 1, HOUR_MS].map((ageMs) => findTripStore(items, Date.now() + ageMs));
+  expect(stores).toEqual(['Corner Market', undefined]);
 });
 
 test('recalled items sort first and consumed items last', () => {

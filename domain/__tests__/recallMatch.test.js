@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createCodeArbitrary } from '../../test/arbitraries';
 import { buildRecall } from '../../test/builders';
 import { appendCheckDigit, parseBarcode } from '../barcode';

@@ -6,19 +6,20 @@ import MissingReportNotice from '../../components/MissingReportNotice';
 import Notice from '../../components/Notice';
 import RecallCard from '../../components/RecallCard';
 import SectionHeading from '../../components/SectionHeading';
-import { createPantryEntry, isInPantry } from '../../domain/pantry';
+import { createPantryEntry } from '../../domain/pantry';
 import { lookUpRecalls } from '../../domain/recallReferences';
+import { isStale } from '../../domain/verdict';
 import { useBarcodeCheck } from '../../hooks/useBarcodeCheck';
 import {
   selectHistory,
   selectKnownRecalls,
   selectStoredRecalls,
 } from '../../store/selectors/results';
-import { selectToday } from '../../store/selectors/session';
-import { acknowledgeRecalls, removeRecallMark, setItemConsumed } from '../../store/thunks/items';
-import { formatRelativeDay } from '../../utils/format';
+import { selectNow } from '../../store/selectors/session';
+import { acknowledgeRecalls, removeRecallMark } from '../../store/thunks/items';
+import { formatAge } from '../../utils/format';
 
-function getStatusNotice({ item, status, checkedAt }, hasKnownRecall, today) {
+function getStatusNotice({ item, status, checkedAt }, hasKnownRecall, now) {
   if (status === 'red' || hasKnownRecall) {
     return {
       tone: 'red',
@@ -30,7 +31,7 @@ function getStatusNotice({ item, status, checkedAt }, hasKnownRecall, today) {
     return {
       tone: 'green',
       title: 'No recall found',
-      message: `Checked ${formatRelativeDay(checkedAt, today)}. Reports can be late or list no barcode.`,
+      message: `Checked ${formatAge(checkedAt, now)}. ${isStale(checkedAt, now) ? 'This result is out of date.' : 'Reports can be late or list no barcode.'}`,
     };
   }
   const message = item.barcode
@@ -47,7 +48,7 @@ export default function ItemStatus({ item, barcode }) {
   const history = useSelector((state) => selectHistory(state, item.barcode));
   const knownRecalls = useSelector((state) => selectKnownRecalls(state, item.barcode));
   const storedRecalls = useSelector(selectStoredRecalls);
-  const today = useSelector(selectToday);
+  const now = useSelector(selectNow);
   const entry = createPantryEntry(item, history);
   const similarRecalls = lookUpRecalls(item.nameMatchRecallNumbers, storedRecalls);
   const isMarked = (recall) => item.manualRecallNumbers.includes(recall.recallNumber);
@@ -55,8 +56,8 @@ export default function ItemStatus({ item, barcode }) {
     entry.status === 'red' && knownRecalls.length + item.manualRecallNumbers.length === 0;
 
   useEffect(() => {
-    if (entry.hasNewRecall) dispatch(acknowledgeRecalls(item.id));
-  }, [dispatch, entry.hasNewRecall, item.id]);
+    if (entry.hasNewRecall) dispatch(acknowledgeRecalls(item.barcode));
+  }, [dispatch, entry.hasNewRecall, item.barcode]);
 
   const renderRecall = (recall) => (
     <RecallCard
@@ -79,21 +80,8 @@ export default function ItemStatus({ item, barcode }) {
 
   return (
     <>
-      {!isInPantry(item) && (
-        <Notice
-          tone="grey"
-          icon="archive"
-          title={`Used up or thrown away ${formatRelativeDay(item.consumedAt, today)}`}
-          message="It’s no longer rechecked, and still counts in your spending."
-          action={{
-            label: 'Undo',
-            icon: 'arrow-undo',
-            onPress: () => dispatch(setItemConsumed(item.id, false)),
-          }}
-        />
-      )}
       <Notice
-        {...getStatusNotice(entry, knownRecalls.length > 0, today)}
+        {...getStatusNotice(entry, knownRecalls.length > 0, now)}
         action={
           barcode && {
             label: 'Check now',

@@ -17,7 +17,7 @@ import { toastShown } from '../../store/slices/sessionSlice';
 import { deleteItem, saveItem } from '../../store/thunks/items';
 import { formatCents, joinDetails } from '../../utils/format';
 import CheckHistory from './CheckHistory';
-import ItemActions from './ItemActions';
+import ConsumedControl from './ConsumedControl';
 import ItemStatus from './ItemStatus';
 import PhotosCard from './PhotosCard';
 import PurchaseCard from './PurchaseCard';
@@ -48,8 +48,8 @@ export default function PantryItemScreen({ navigation, route }) {
 
   function leaveScreen(message) {
     dispatch(toastShown('success', message));
-    // After a scan, the next thing to do is the next scan.
-    leaveGuard.leaveWithoutAsking(isFromResult ? navigation.popToTop : navigation.goBack);
+    // Result closes too, since after a scan the next thing to do is the next scan.
+    leaveGuard.leaveWithoutAsking(() => navigation.pop(isFromResult ? 2 : 1));
   }
 
   const [handleSave] = useExclusiveAction(
@@ -73,15 +73,20 @@ export default function PantryItemScreen({ navigation, route }) {
         onBack={navigation.goBack}
       />
       <ScrollPage>
-        {savedItem && <ItemStatus item={savedItem} barcode={barcode} />}
+        {savedItem && (
+          <>
+            <ItemStatus item={savedItem} barcode={barcode} />
+            <ConsumedControl item={savedItem} />
+          </>
+        )}
         <Card>
-          <NameFields control={control} />
+          <NameFields control={control} autoFocus={!form.formState.defaultValues.name} />
           {!barcode && (
             <FormField
               control={control}
               name="barcode"
               label="Barcode"
-              placeholder="Optional, but needed for recall checks"
+              placeholder="Optional, for recall checks"
               inputMode="numeric"
             />
           )}
@@ -98,7 +103,15 @@ export default function PantryItemScreen({ navigation, route }) {
           />
         </Card>
         {savedItem?.barcode && <CheckHistory gtin={savedItem.barcode} />}
-        {savedItem && <ItemActions item={savedItem} onDelete={() => setIsDeleting(true)} />}
+        {savedItem && (
+          <Button
+            size="medium"
+            variant="tintedRed"
+            icon="trash-outline"
+            label="Delete item"
+            onPress={() => setIsDeleting(true)}
+          />
+        )}
       </ScrollPage>
       <Footer>
         <SaveButton control={control} onPress={() => handleSave()} />

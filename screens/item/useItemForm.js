@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSelector, useStore } from 'react-redux';
 import { createItemFormValues, ItemFormSchema } from '../../domain/formSchemas';
+import { findTripStore } from '../../domain/pantry';
 import { getStoredBarcode } from '../../domain/product';
 import { useServices } from '../../hooks/useServices';
-import { selectItem, selectPurchases } from '../../store/selectors/pantry';
+import { selectItem, selectItems, selectPurchases } from '../../store/selectors/pantry';
 import { selectProduct } from '../../store/selectors/results';
 import { selectToday } from '../../store/selectors/session';
 
-/** A repeat purchase starts with its last price and store. */
+/** A repeat purchase starts with its last price and store, another with the store of this trip. */
 function createDraft(state, { barcode, suggestedName }) {
   const product = selectProduct(state, barcode?.gtin);
   const purchases = selectPurchases(state, barcode?.gtin);
@@ -17,7 +18,8 @@ function createDraft(state, { barcode, suggestedName }) {
     name: product?.name ?? suggestedName,
     brand: product?.brand,
     priceCents: purchases.find((item) => item.priceCents !== null)?.priceCents,
-    store: purchases.find((item) => item.store)?.store,
+    store:
+      purchases.find((item) => item.store)?.store ?? findTripStore(selectItems(state), Date.now()),
     purchaseDate: selectToday(state),
   };
 }

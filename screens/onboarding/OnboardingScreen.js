@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
@@ -16,6 +16,9 @@ import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { completeOnboarding } from '../../store/thunks/lifecycle';
+
+// Below this, the logo and headline would push the disclaimer out of view.
+const MIN_HERO_WINDOW_HEIGHT = 700;
 
 const POINTS = [
   {
@@ -42,6 +45,7 @@ export default function OnboardingScreen() {
   const styles = useStyles();
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
+  const hasHero = useWindowDimensions().height >= MIN_HERO_WINDOW_HEIGHT;
   const { device, logError } = useServices();
 
   const [handleContinue] = useExclusiveAction(async () => {
@@ -55,26 +59,30 @@ export default function OnboardingScreen() {
   return (
     <Screen isWarm>
       <View style={{ height: insets.top }} />
-      <ScrollPage style={styles.page}>
+      <ScrollPage style={[styles.page, !hasHero && styles.compactPage]}>
         <View style={styles.hero}>
-          <LinearGradient
-            colors={BRAND_GRADIENT}
-            start={{ x: 0, y: 0 }}
-            end={{ x: 1, y: 1 }}
-            style={styles.logo}
-          >
-            <LogoMark size={54} />
-          </LinearGradient>
+          {hasHero && (
+            <LinearGradient
+              colors={BRAND_GRADIENT}
+              start={{ x: 0, y: 0 }}
+              end={{ x: 1, y: 1 }}
+              style={styles.logo}
+            >
+              <LogoMark size={54} />
+            </LinearGradient>
+          )}
           <Wordmark />
-          <AppText role="heading" variant="display" isCentered>
-            Know what’s recalled before you eat it
-          </AppText>
+          {hasHero && (
+            <AppText role="heading" variant="display" isCentered>
+              Know what’s recalled before you eat it
+            </AppText>
+          )}
         </View>
         {POINTS.map(({ icon, tone, title, text }) => (
           <View key={title} style={styles.point}>
             <IconTile icon={icon} tone={tone} />
             <View style={styles.pointText}>
-              <AppText variant="heading">{title}</AppText>
+              <AppText variant={hasHero ? 'heading' : 'strong'}>{title}</AppText>
               <AppText>{text}</AppText>
             </View>
           </View>
@@ -92,6 +100,7 @@ export default function OnboardingScreen() {
 
 const useStyles = createThemedStyles(({ colors, shadow }) => ({
   page: { justifyContent: 'center', paddingHorizontal: 24, gap: 20 },
+  compactPage: { paddingHorizontal: 16, paddingVertical: 8, gap: 12 },
   hero: { alignItems: 'center', gap: 10, marginBottom: 4 },
   logo: { padding: 25, borderRadius: 30, boxShadow: shadow },
   point: { flexDirection: 'row', gap: 14 },

@@ -23,7 +23,7 @@ export default function RecheckBar() {
   function describeAvailability() {
     if (nextRecheckTime) return `Available again ${formatDayAndTime(nextRecheckTime, today)}`;
     if (lastRecheckAllAt) return `Last rechecked ${formatAge(lastRecheckAllAt, now)}`;
-    return 'Doesn’t use your scans';
+    return 'Rechecking is free';
   }
 
   return (

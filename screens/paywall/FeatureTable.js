@@ -7,7 +7,7 @@ import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 
 // A cell is a text, or whether the tier includes the feature.
 const FEATURES = [
-  { name: 'Barcode scans', free: `${FREE_SCANS_PER_DAY} a day`, pro: 'Unlimited' },
+  { name: 'Barcode scans', free: `${FREE_SCANS_PER_DAY} a day`, pro: 'No limit' },
   { name: 'Product photos', free: false, pro: true },
   { name: 'Search and pantry', free: true, pro: true },
 ];

@@ -21,7 +21,7 @@ import { selectKnownRecalls } from '../../store/selectors/results';
 import { selectIsPro } from '../../store/selectors/session';
 import { purchasePlan, restorePurchases } from '../../store/thunks/entitlement';
 import FeatureTable from './FeatureTable';
-import PlanPicker from './PlanPicker';
+import PlanPicker, { describeTerms } from './PlanPicker';
 import { usePlans } from './usePlans';
 
 const PITCHES = {
@@ -113,6 +113,11 @@ export default function PaywallScreen({ navigation, route }) {
       <Footer>
         {refusal && <Notice tone="amber" message={refusal} />}
         {plan && (
+          <AppText variant="caption" isCentered>
+            {describeTerms(plan)}
+          </AppText>
+        )}
+        {plan && (
           <Button
             label={pendingRequest === 'purchase' ? 'Waiting for the store…' : purchaseLabel}
             isBusy={pendingRequest === 'purchase'}
@@ -120,7 +125,7 @@ export default function PaywallScreen({ navigation, route }) {
           />
         )}
         <Button
-          size="medium"
+          size="small"
           variant="plain"
           label="Restore purchases"
           isBusy={pendingRequest === 'restore'}

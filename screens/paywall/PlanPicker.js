@@ -12,7 +12,7 @@ const PERIODS = {
   weekly: { name: 'Weekly', unit: 'week' },
 };
 
-function describeTerms({ id, priceText, trialDays }) {
+export function describeTerms({ id, priceText, trialDays }) {
   const price = `${priceText} a ${PERIODS[id].unit}`;
   const charge = trialDays > 0 ? `Free for ${trialDays} days, then ${price}` : price;
   return `${charge}. Renews until you cancel in your store account.`;
@@ -82,9 +82,6 @@ export default function PlanPicker({ catalog: { status, plans, reload }, selecte
           onSelect={onSelect}
         />
       ))}
-      <AppText variant="caption" isCentered>
-        {describeTerms(selectedPlan)}
-      </AppText>
     </View>
   );
 }

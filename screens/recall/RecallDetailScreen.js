@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -14,8 +15,10 @@ import { findBarcodeRanges } from '../../domain/recallMatch';
 import { getOfficialNumber } from '../../domain/recallRecord';
 import { getRecallTitle } from '../../domain/recallTitle';
 import { createRecallShareText } from '../../domain/shareText';
+import { isStale } from '../../domain/verdict';
 import { useServices } from '../../hooks/useServices';
 import { useSystemActions } from '../../hooks/useSystemActions';
+import { selectNow } from '../../store/selectors/session';
 import { formatDate } from '../../utils/format';
 import EventProducts from './EventProducts';
 import LotFinder from './LotFinder';
@@ -30,6 +33,7 @@ export default function RecallDetailScreen({ navigation, route }) {
   const { recall, gtin } = route.params;
   const { sourceName } = useServices();
   const { shareText } = useSystemActions();
+  const isStaleCopy = useSelector((state) => isStale(recall.fetchedAt, selectNow(state)));
   const [isMarking, setIsMarking] = useState(false);
   const officialNumber = getOfficialNumber(recall);
   const findRanges = (text) => (gtin ? findBarcodeRanges(text, gtin) : []);
@@ -87,6 +91,7 @@ export default function RecallDetailScreen({ navigation, route }) {
         />
         <AppText variant="caption" isCentered>
           {`${sourceName}, retrieved ${formatDate(recall.fetchedAt)}`}
+          {isStaleCopy && '. This saved copy may be out of date.'}
         </AppText>
       </ScrollPage>
       <Footer>

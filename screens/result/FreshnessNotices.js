@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import Notice from '../../components/Notice';
-import { STALE_RESULT_AGE_MS } from '../../constants/limits';
+import { isStale } from '../../domain/verdict';
 import { selectNow, selectToday } from '../../store/selectors/session';
 import { formatDayAndTime } from '../../utils/format';
 
@@ -16,7 +16,7 @@ export default function FreshnessNotices({ result: { isOffline, checkedAt } }) {
           title={`Offline – last checked ${formatDayAndTime(checkedAt, today)}`}
         />
       )}
-      {now - Date.parse(checkedAt) > STALE_RESULT_AGE_MS && (
+      {isStale(checkedAt, now) && (
         <Notice
           tone="amber"
           icon="time"

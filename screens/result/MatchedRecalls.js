@@ -8,12 +8,13 @@ import ReportField from '../../components/ReportField';
 import { findBarcodeRanges } from '../../domain/recallMatch';
 import { getRecallTitle } from '../../domain/recallTitle';
 
-function MatchedRecallCard({ recall, gtin, onOpenRecall }) {
+function MatchedRecallCard({ recall, gtin, shownName, onOpenRecall }) {
+  const title = getRecallTitle(recall);
   return (
     <Card>
       <RecallOverview recall={recall} />
       <LotPanel codeInfo={recall.codeInfo} ranges={findBarcodeRanges(recall.codeInfo, gtin)} />
-      <ReportField label="Product" value={getRecallTitle(recall)} />
+      {title !== shownName && <ReportField label="Product" value={title} />}
       <ReportField label="Recalled by" value={recall.recallingFirm} />
       <ReportField label="Distributed in" value={recall.distribution} />
       <LinkButton label="Full report" onPress={() => onOpenRecall(recall)} />
@@ -22,14 +23,9 @@ function MatchedRecallCard({ recall, gtin, onOpenRecall }) {
 }
 
 /** The advice follows the most urgent recall, so that a long list does not bury it. */
-export default function MatchedRecalls({ recalls, gtin, onOpenRecall }) {
+export default function MatchedRecalls({ recalls, ...cardProps }) {
   const [firstCard, ...otherCards] = recalls.map((recall) => (
-    <MatchedRecallCard
-      key={recall.recallNumber}
-      recall={recall}
-      gtin={gtin}
-      onOpenRecall={onOpenRecall}
-    />
+    <MatchedRecallCard key={recall.recallNumber} recall={recall} {...cardProps} />
   ));
   return (
     <>

@@ -17,7 +17,7 @@ export default function ProductCard({ barcode, product, suggestedName, onEdit })
   const purchases = useSelector((state) => selectPurchases(state, barcode.gtin));
   const [photoName] = purchases.flatMap((item) => item.photoPaths);
   const name = product?.name ?? suggestedName;
-  const overline = product?.name ? product.brand : suggestedName && 'Name from the report';
+  const overline = product?.name ? product.brand : suggestedName && 'From the report';
 
   return (
     <Card accessibilityHint="Edits the name and brand" onPress={onEdit} style={styles.card}>

@@ -26,6 +26,8 @@ import StoreLabelNotice from './StoreLabelNotice';
 import UncheckedDetails from './UncheckedDetails';
 import VerdictBanner, { VERDICT_STYLES } from './VerdictBanner';
 
+const BANNER_TITLE_BOTTOM = 44;
+
 export default function ResultScreen({ navigation, route }) {
   const { barcode } = route.params;
   const { gtin, displayCode } = barcode;
@@ -36,6 +38,7 @@ export default function ResultScreen({ navigation, route }) {
   const result = useSelector((state) => selectResult(state, gtin));
   const product = useSelector((state) => selectProduct(state, gtin));
   const now = useSelector(selectNow);
+  const [scrolledOutcome, setScrolledOutcome] = useState(null);
   const [isNaming, setIsNaming] = useState(false);
 
   const { outcome, recalls, checkedAt, dataDate } = result;
@@ -44,6 +47,9 @@ export default function ResultScreen({ navigation, route }) {
   const suggestedName = recalls.length > 0 ? getRecallTitle(recalls[0]) : null;
   const gradient = gradients[VERDICT_STYLES[outcome].gradientName];
 
+  // Once the banner has scrolled away, the header carries the verdict's word as well as its colour.
+  const handleScroll = ({ nativeEvent }) =>
+    setScrolledOutcome(nativeEvent.contentOffset.y > BANNER_TITLE_BOTTOM ? outcome : null);
   const handleRecheck = () => checkBarcode(barcode, 'recheck');
   const handleOpenRecall = (recall) => navigation.navigate('RecallDetail', { recall, gtin });
   const handleSearch = () =>
@@ -54,11 +60,13 @@ export default function ResultScreen({ navigation, route }) {
       <Header
         isExtended
         color={gradient[0]}
+        title={scrolledOutcome === outcome && VERDICT_STYLES[outcome].title}
         subtitle={hasVerdict && `Checked ${formatAge(checkedAt, now)}`}
         onBack={navigation.goBack}
       />
       <ScrollPage
         key={outcome}
+        onScroll={handleScroll}
         banner={
           <VerdictBanner
             outcome={outcome}
@@ -85,7 +93,12 @@ export default function ResultScreen({ navigation, route }) {
         {outcome === 'checking' && <Skeleton label="Checking recall reports" cardCount={2} />}
         {hasVerdict && isStoreLabel && <StoreLabelNotice result={result} onSearch={handleSearch} />}
         {outcome === 'red' && (
-          <MatchedRecalls recalls={recalls} gtin={gtin} onOpenRecall={handleOpenRecall} />
+          <MatchedRecalls
+            recalls={recalls}
+            gtin={gtin}
+            shownName={product?.name ?? suggestedName}
+            onOpenRecall={handleOpenRecall}
+          />
         )}
         {outcome === 'green' && (
           <>

@@ -9,6 +9,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { formatCount } from '../../utils/format';
 
+const MAX_DISPLAY_TITLE_LENGTH = 15;
+
 // Only a verdict is red or green. Waiting is grey, so that it cannot be mistaken for green.
 export const VERDICT_STYLES = {
   checking: { gradientName: 'grey', title: 'Checking…', summary: 'Looking through recall reports' },
@@ -64,7 +66,11 @@ export default function VerdictBanner({ outcome, recalls, isStoreLabel, gradient
           )}
         </Animated.View>
         <View style={styles.text}>
-          <AppText role="heading" variant="display" color={onDark}>
+          <AppText
+            role="heading"
+            variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+            color={onDark}
+          >
             {title}
           </AppText>
           <AppText variant="medium" color={onDark}>

@@ -8,6 +8,7 @@ import Screen from '../../components/Screen';
 import ScrollPage from '../../components/ScrollPage';
 import StatusCard from '../../components/StatusCard';
 import { formatBarcode } from '../../domain/barcode';
+import { getRecallTitle } from '../../domain/recallTitle';
 import { selectRecentScans } from '../../store/selectors/results';
 import { selectToday } from '../../store/selectors/session';
 import { storedResultOpened } from '../../store/slices/scansSlice';
@@ -25,10 +26,12 @@ export default function RecentScansScreen({ navigation }) {
     navigation.navigate('Result', { barcode });
   }
 
-  const renderScan = ({ barcode, product, scannedAt, status }) => (
+  const renderScan = ({ barcode, product, recall, scannedAt, status }) => (
     <StatusCard
       icon="barcode"
-      title={product?.name ?? formatBarcode(barcode.displayCode)}
+      title={
+        product?.name ?? (recall ? getRecallTitle(recall) : formatBarcode(barcode.displayCode))
+      }
       detail={joinDetails(product?.brand, capitalizeText(formatDayAndTime(scannedAt, today)))}
       status={status}
       onPress={() => handleOpen(barcode)}

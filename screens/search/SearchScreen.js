@@ -12,13 +12,15 @@ import SearchMessage from './SearchMessage';
 import SearchResults from './SearchResults';
 import { useRecallSearch } from './useRecallSearch';
 
+const DEFAULT_SUBTITLE = 'By product, company or hazard';
+
 function describeSearch({ status, results: { totalCount } }, text) {
   if (status === 'loading') return 'Searching…';
   if (status === 'loaded') {
     return `${formatCount(totalCount, 'report')} ${totalCount === 1 ? 'matches' : 'match'}`;
   }
   if (status === 'idle' && text) return `Type at least ${MIN_SEARCH_LENGTH} characters`;
-  return 'By product, company or hazard';
+  return DEFAULT_SUBTITLE;
 }
 
 export default function SearchScreen({ navigation, route }) {
@@ -27,7 +29,10 @@ export default function SearchScreen({ navigation, route }) {
   const search = useRecallSearch(text);
   const checkBarcode = useBarcodeCheck();
   const { status, results } = search;
-  const summary = describeSearch(search, text);
+  // A word search misses a barcode that a report prints in groups, so the real check is offered.
+  const typedBarcode = /^[\d\s-]+$/.test(text) ? parseBarcode(text) : null;
+  const summary =
+    typedBarcode && results.totalCount === 0 ? DEFAULT_SUBTITLE : describeSearch(search, text);
   useAnnouncement(status === 'loaded' && summary);
 
   // Another screen can open this tab with a text to search for.
@@ -36,8 +41,6 @@ export default function SearchScreen({ navigation, route }) {
     setText(route.params?.text ?? text);
   }
 
-  // A word search misses a barcode that a report prints in groups, so the real check is offered.
-  const typedBarcode = /^[\d\s-]+$/.test(text) ? parseBarcode(text) : null;
   const handleOpenRecall = (recall) => navigation.navigate('RecallDetail', { recall });
 
   function renderBody() {

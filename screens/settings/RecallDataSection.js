@@ -36,7 +36,7 @@ export default function RecallDataSection() {
           title="Data date"
           detail={
             dataDate
-              ? `Updated ${formatDate(dataDate.date)}. Last asked ${formatAge(dataDate.readAt, now)}.`
+              ? `Updated ${formatDate(dataDate.date)}. Looked up ${formatAge(dataDate.readAt, now)}.`
               : 'Not known yet.'
           }
         />

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { typedTextArbitrary } from '../../test/arbitraries';
 import { buildReport } from '../../test/builders';
 import { createFakeOpenFda } from '../../test/fakeOpenFda';

@@ -12,14 +12,16 @@ export const selectProduct = (state, gtin) => state.records.products[gtin];
 export const selectHistory = (state, gtin) => state.records.checks[gtin];
 export const selectCheckPhase = (state, gtin) => state.scans.phases[gtin];
 
+const listKnownRecalls = (history, storedRecalls, snapshot, gtin) =>
+  mergeRecalls(
+    lookUpRecalls(findLatestVerdict(history)?.matchedRecallNumbers ?? [], storedRecalls),
+    findSnapshotMatches(snapshot, gtin),
+  );
+
 /** Returns every recall that the phone knows to list `gtin`: stored matches and the snapshot's. */
 export const selectKnownRecalls = createSelector(
   [selectHistory, selectStoredRecalls, selectSnapshot, (_state, gtin) => gtin],
-  (history, storedRecalls, snapshot, gtin) =>
-    mergeRecalls(
-      lookUpRecalls(findLatestVerdict(history)?.matchedRecallNumbers ?? [], storedRecalls),
-      findSnapshotMatches(snapshot, gtin),
-    ),
+  listKnownRecalls,
 );
 
 /** Returns what Result shows for `gtin`. `checkedAt` and `dataDate` are null without a verdict. */
@@ -43,27 +45,30 @@ export const selectResult = createSelector(
       isOffline: checkPhase === 'offline' || !isOnline,
       recalls,
       similarRecalls: lookUpRecalls(latestVerdict?.nameMatchRecallNumbers ?? [], storedRecalls),
-      verdictCheckId: latestVerdict?.id ?? null,
       checkedAt: isFromSnapshot ? snapshot.fetchedAt : (latestVerdict?.checkedAt ?? null),
       dataDate: isFromSnapshot ? snapshot.dataDate : (latestVerdict?.sourceUpdatedAt ?? null),
     };
   },
 );
 
-/** Returns one entry per scanned barcode, latest scan first. */
+function createRecentScan(gtin, { checks, products, recalls }, snapshot) {
+  const history = checks[gtin];
+  const [recall] = listKnownRecalls(history, recalls, snapshot, gtin);
+  return {
+    barcode: getStoredBarcode(gtin, products[gtin]),
+    product: products[gtin],
+    recall,
+    scannedAt: findLatestScan(history).checkedAt,
+    status: recall ? 'red' : (findLatestVerdict(history)?.verdict ?? 'unchecked'),
+  };
+}
+
+/** Returns one entry per scanned barcode, latest scan first. `recall` is its most urgent one. */
 export const selectRecentScans = createSelector(
-  [(state) => state.records.checks, (state) => state.records.products, selectSnapshot],
-  (checks, products, snapshot) =>
-    Object.entries(checks)
-      .filter(([, history]) => findLatestScan(history))
-      .map(([gtin, history]) => ({
-        barcode: getStoredBarcode(gtin, products[gtin]),
-        product: products[gtin],
-        scannedAt: findLatestScan(history).checkedAt,
-        status:
-          findSnapshotMatches(snapshot, gtin).length > 0
-            ? 'red'
-            : (findLatestVerdict(history)?.verdict ?? 'unchecked'),
-      }))
+  [(state) => state.records, selectSnapshot],
+  (records, snapshot) =>
+    Object.keys(records.checks)
+      .filter((gtin) => findLatestScan(records.checks[gtin]))
+      .map((gtin) => createRecentScan(gtin, records, snapshot))
       .sort((first, second) => compareLatestFirst(first.scannedAt, second.scannedAt)),
 );

@@ -7,7 +7,8 @@ export const recordsSlice = createSlice({
   name: 'records',
   initialState: createEmptyRecords(),
   reducers: {
-    recordsLoaded: (_records, { payload }) => payload.records,
+    // Immer does not descend into a frozen object, which spares a walk over every record.
+    recordsLoaded: (_records, { payload }) => Object.freeze(payload.records),
     recordsChanged(records, { payload: changes }) {
       for (const [collectionName, recordsById] of Object.entries(changes)) {
         for (const [id, record] of Object.entries(recordsById)) {

@@ -9,7 +9,7 @@ export const snapshotSlice = createSlice({
   initialState,
   reducers: {
     snapshotLoaded(snapshot, { payload }) {
-      // Immer does not descend into a frozen object, which spares a walk over every record.
+      // Frozen for the reason given in recordsSlice.
       snapshot.current = Object.freeze(payload);
       snapshot.isLoaded = true;
     },

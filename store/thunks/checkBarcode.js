@@ -77,7 +77,7 @@ const fillInDataDate =
 const describeFailure = (error) =>
   error.status === 429
     ? 'The recall service is busy. Try again in a minute.'
-    : 'Couldn’t get an answer from the recall service.';
+    : 'No answer from the recall service.';
 
 const runCheck =
   (attempt) =>

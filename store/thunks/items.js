@@ -98,13 +98,15 @@ export const removeRecallMark = (itemId, recallNumber) =>
     { subject: 'this change' },
   );
 
-/** Ends the item's new-recall notice. It is not an edit, so `updatedAt` stays. */
-export const acknowledgeRecalls = (itemId) =>
-  saveRecords((records) =>
-    buildItemChanges(records, [itemId], (item) => ({
+/** Ends the new-recall notice of every item with `gtin`. It is not an edit, so `updatedAt` stays. */
+export const acknowledgeRecalls = (gtin) =>
+  saveRecords((records) => {
+    const recallNumbers = findLatestVerdict(records.checks[gtin])?.matchedRecallNumbers ?? [];
+    const itemIds = Object.keys(records.items).filter((id) => records.items[id].barcode === gtin);
+    return buildItemChanges(records, itemIds, (item) => ({
       acknowledgedRecallNumbers: removeDuplicates([
         ...item.acknowledgedRecallNumbers,
-        ...(findLatestVerdict(records.checks[item.barcode])?.matchedRecallNumbers ?? []),
+        ...recallNumbers,
       ]),
-    })),
-  );
+    }));
+  });

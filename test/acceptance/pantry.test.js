@@ -245,6 +245,14 @@ describe('the automatic check', () => {
     expect(screen.getByLabelText('Recheck all')).toBeEnabled();
   });
 
+  test('opening one purchase ends the notice for the others of that barcode', async () => {
+    const items = [1, 2].map(() => buildItem({ barcode: CLEAN_BARCODE.gtin }));
+    await renderApp({ items, reports: [buildReportFor(CLEAN_BARCODE)] });
+    await tapText('2 pantry items newly recalled');
+    await goBack();
+    expectNoText(/newly recalled|New recall/);
+  });
+
   test('its notice ends for good once the item has been opened', async () => {
     const app = await publishRecallForSavedItem();
     await tapText('New recall in your pantry');

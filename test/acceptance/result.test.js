@@ -139,9 +139,7 @@ describe('a failed check', () => {
     const app = await renderApp();
     app.openFda.fault = 'serverError';
     await typeBarcode(CLEAN_BARCODE.displayCode);
-    ["Couldn't check – retry", 'Couldn’t get an answer from the recall service.'].forEach(
-      expectText,
-    );
+    ["Couldn't check – retry", 'No answer from the recall service.'].forEach(expectText);
     await goBack();
     expectText('5 free scans left today');
   });
@@ -196,7 +194,7 @@ describe('offline', () => {
     await app.reopenAfter(6 * HOUR_MS);
     await app.setIsOnline(false);
     await tapText('Recent scans');
-    await tapText('0 98765 43210 5');
+    await tapText('Hollow Creek Sharp Cheddar, 8 oz');
     expectText('1 open recall lists this barcode');
   });
 });

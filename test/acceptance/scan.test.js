@@ -129,7 +129,7 @@ describe('Recent scans', () => {
     await app.restart();
     expectText('4 free scans left today');
     await tapText('Recent scans');
-    await tapText('0 12345 67890 5');
+    await tapText('Hollow Creek Sharp Cheddar, 8 oz');
 
     expectText('May be contaminated with Listeria monocytogenes.');
     expect(app.listBarcodeRequests()).toHaveLength(1);

@@ -1,4 +1,4 @@
-import { mentionsUndeclaredAllergen } from '../domain/hazardLabel';
+import { getHazardLabel, mentionsUndeclaredAllergen } from '../domain/hazardLabel';
 import { getRecallClass, isOpenRecall } from '../domain/recall';
 import { formatDate } from '../utils/format';
 import AppText from './AppText';
@@ -18,13 +18,16 @@ export default function RecallOverview({ recall }) {
   const { severity, explanation } = getRecallClass(recall);
   const needsAllergenLine =
     recall.classification !== 'Class I' && mentionsUndeclaredAllergen(recall.reason);
+  const isReasonLong = recall.reason.length > MAX_HEADLINE_LENGTH;
+  const headline = isReasonLong && getHazardLabel(recall.reason);
   return (
     <>
       <RecallTags recall={recall} datePrefix="Reported " />
+      {headline && <AppText variant="heading">{headline}</AppText>}
       <CollapsibleText
         name="reason"
         text={recall.reason || 'The report gives no reason.'}
-        variant={recall.reason.length > MAX_HEADLINE_LENGTH ? 'medium' : 'heading'}
+        variant={isReasonLong ? 'body' : 'heading'}
       />
       <AppText variant="caption">
         <AppText variant="label">{severity}</AppText> {explanation}

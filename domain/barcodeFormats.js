@@ -22,6 +22,7 @@ export const BARCODE_FORMATS = [
   { examples: ['10012345678902'], term: 'ENMMMMMIIIII*', prefixes: CASE_INDICATORS },
   { examples: ['1234567890', '12345678905', '0 1234567890 5'], term: 'MMMMMIIIII*' },
   { examples: ['UPC012345678905'], term: 'upcNMMMMMIIIII*' },
+  { examples: ['UPC0012345678905'], term: 'upcENMMMMMIIIII*' },
   { examples: ['UPC1234567890'], term: 'upcMMMMMIIIII*' },
   { examples: ['0.12345.67890.5'], term: 'N.MMMMM.IIIII*' },
   { examples: ['12345.67890'], term: 'MMMMM.IIIII*' },

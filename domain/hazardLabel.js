@@ -18,7 +18,7 @@ const CONTAMINANTS = [
   ['Mold toxin', /aflatoxin|patulin|mycotoxin|vomitoxin/i],
   [
     'Lead',
-    /\b(?:of|for|elevated|leachable|excessive|high|with|contains?) lead\b(?! to)|\blead (?:level|content|contamination)/i,
+    /\b(?:of|for|elevated|leachable|excessive|high|with|contains?) lead\b(?! to)|\(lead\)|\blead (?:level|content|contamination)/i,
   ],
   ['Arsenic', /arsenic/i],
   ['Cadmium', /cadmium/i],
@@ -65,7 +65,8 @@ const UNDECLARED_PATTERN = new RegExp(
 );
 // A clause that names what is missing from the label. It ends where the explanation begins,
 // since that often names the product and its declared ingredients.
-const CLAUSE_END = '(?=\\.(?:\\s|$)|;| (?:in|on|due|because|but|from|as|which|that|was|were)\\b|$)';
+const CLAUSE_END =
+  '(?=\\.(?:\\s|$)|(?<!allergens?);| (?:in|on|due|because|but|from|as|which|that|was|were)\\b|$)';
 const MISSING_INGREDIENT_PATTERNS = [
   new RegExp(`un-?d[ei]clared(.+?)${CLAUSE_END}`, 'gi'),
   new RegExp(`(?:not|fail\\w* to) (?:declare|list|disclose|identify)\\b(.+?)${CLAUSE_END}`, 'gi'),

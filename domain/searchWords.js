@@ -55,6 +55,7 @@ export const joinReportWords = (text) =>
 
 /** Returns the ranges of the words in `text` that match one of `searchWords`. */
 export function findWordRanges(text, searchWords) {
+  if (searchWords.length === 0) return [];
   return findMatchRanges(text, REPORT_WORD_PATTERN).filter(({ start, end }) => {
     const word = foldText(text.slice(start, end));
     return searchWords.some(

@@ -2,6 +2,9 @@ import { MAX_SIMILAR_RECALLS } from '../constants/limits';
 import { compareByReportDate } from './recall';
 import { joinReportWords, parseNameWords } from './searchWords';
 
+// A cookie is not similar to milk because its description quotes its ingredients.
+const INGREDIENT_LIST_PATTERN = /\b(?:ingredients?|contains|allergens?) ?:.*?(?:\. |$)/gi;
+
 /**
  * Returns what a report needs to be similar to a product, or null when `name` has no word.
  * A report must hold one spelling from each of `requiredGroups`: every word of the brand and any
@@ -22,7 +25,8 @@ export function createSimilarCriteria({ name, brand }) {
 /** Returns, for each of `criteriaList`, its best `candidates` by words shared and then by date. */
 export function rankSimilarRecalls(candidates, criteriaList) {
   const reports = [...candidates].sort(compareByReportDate).map((recall) => {
-    const words = joinReportWords(`${recall.productDescription} ${recall.recallingFirm}`);
+    const description = recall.productDescription.replace(INGREDIENT_LIST_PATTERN, '');
+    const words = joinReportWords(`${description} ${recall.recallingFirm}`);
     const hasSpelling = (spellings) => spellings.some((word) => words.includes(` ${word} `));
     return { recall, hasSpelling };
   });

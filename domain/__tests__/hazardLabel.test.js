@@ -7,6 +7,7 @@ test.each([
   ['Undeclared allergens (sesame and soy)', 'Undeclared soy, sesame'],
   ['Undeclared egg in peanut butter cookies', 'Undeclared egg'],
   ['The bread contains milk, which is not declared on the label', 'Undeclared milk'],
+  ['Undeclared allergens; wheat', 'Undeclared wheat'],
   ['Label does not declare walnuts', 'Undeclared tree nuts'],
   ['Undeclared milk, egg, soy and wheat', 'Undeclared allergens'],
   ['Pieces of hard blue plastic were found', 'Plastic pieces'],

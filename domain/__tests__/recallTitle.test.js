@@ -7,6 +7,11 @@ test.each([
   ['1. Item #4411, Old Mill Hummus packaged in tubs', 'Old Mill Hummus'],
   ['UPC 12345 67890, Dr. Mill Ginger Soda. Keep cold', 'Dr. Mill Ginger Soda'],
   ['Product Name: "Old Mill Trail Mix"; sold online', 'Old Mill Trail Mix'],
+  [
+    'Old Mill HOMESTYLE Herb AND Garlic Dip, with UPC 1234567890',
+    'Old Mill Homestyle Herb and Garlic Dip',
+  ],
+  ['Old Mill brand; Granola; 12 oz', 'Old Mill brand; Granola'],
   ['', 'Product not described'],
 ])('the title of %j is %j', (productDescription, title) => {
   expect(getRecallTitle({ productDescription })).toBe(title);

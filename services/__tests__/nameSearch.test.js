@@ -86,6 +86,11 @@ describe('findSimilarRecalls', () => {
     expect(await listSimilar({ name: 'Milk' }, reports)).toEqual([]);
   });
 
+  test('ignores a quoted ingredient list', async () => {
+    const reports = [buildNamedReport('Cookies. Ingredients: flour, milk. Keep dry')];
+    expect(await listSimilar({ name: 'Milk' }, reports)).toEqual([]);
+  });
+
   test('without a brand, needs every word but the size', async () => {
     const reports = ['Whole milk', 'Oat milk'].map((name) => buildNamedReport(name));
     expect(await listSimilar({ name: 'Whole Milk 16 oz' }, reports)).toEqual(['Whole milk']);

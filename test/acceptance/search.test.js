@@ -90,6 +90,12 @@ describe('Search', () => {
     expectText('Listeria');
   });
 
+  test('quotes a searched word that the title and label leave out', async () => {
+    await openSearch([buildReport({ product_description: 'Fiesta Salad; made with tomatoes' })]);
+    await searchFor('tomato');
+    expect(screen.getByTestId('highlight')).toHaveTextContent('tomatoes');
+  });
+
   test('a late response to an older query does not replace the newer rows', async () => {
     const app = await openSearch([
       buildReport({ product_description: 'Oat bar' }),

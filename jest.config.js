@@ -21,7 +21,10 @@ const createPlatformProject = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 60000,
+  // The default leaves one core idle, which on two cores is half of them.
+  maxWorkers: '100%',
+  // The first test of a file also pays for transforming React Native.
+  testTimeout: 120000,
   projects: [
     {
       displayName: 'node',

@@ -38,14 +38,15 @@ export function summarizeWeeks(items, today) {
   return weeks;
 }
 
-/** Averages the weeks since the first purchase: the weeks before it were not logged. */
+/**
+ * Averages the finished weeks since the first purchase: earlier weeks were not logged, and the
+ * current one would pull the average down. In the first week of use, it is that week's total.
+ */
 export function computeAverageCents(weeks) {
-  const firstIndex = Math.max(
-    0,
-    weeks.findIndex((week) => week.items.length > 0),
-  );
-  const loggedWeeks = weeks.slice(firstIndex);
-  return loggedWeeks.reduce((sum, week) => sum + week.totalCents, 0) / loggedWeeks.length;
+  const firstIndex = weeks.findIndex((week) => week.items.length > 0);
+  const finishedWeeks = weeks.slice(firstIndex, -1);
+  const averagedWeeks = finishedWeeks.length > 0 ? finishedWeeks : weeks.slice(-1);
+  return averagedWeeks.reduce((sum, week) => sum + week.totalCents, 0) / averagedWeeks.length;
 }
 
 /** Returns round amounts for the chart's grid lines, from 0 to at least `maxCents`. */

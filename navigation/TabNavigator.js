@@ -12,6 +12,7 @@ import { selectNewlyRecalledItems } from '../store/selectors/pantry';
 
 const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 56;
+const MAX_BADGE_COUNT = 9;
 const TAB_ICONS = { Scan: 'barcode', Search: 'search', Pantry: 'basket', Settings: 'settings' };
 
 export default function TabNavigator() {
@@ -36,8 +37,13 @@ export default function TabNavigator() {
     ),
   });
   const badgeOptions = {
-    tabBarBadge: newRecallCount,
-    tabBarBadgeStyle: { backgroundColor: colors.badge, color: colors.onDark },
+    tabBarBadge: newRecallCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : newRecallCount,
+    tabBarBadgeStyle: {
+      backgroundColor: colors.badge,
+      color: colors.onDark,
+      fontFamily: FONT_FAMILIES.extraBold,
+      fontSize: 12,
+    },
     tabBarAccessibilityLabel: `Pantry, ${newRecallCount} newly recalled`,
   };
 

@@ -22,12 +22,15 @@ async function launchPicker(source) {
 async function encodeJpeg(uri) {
   const context = ImageManipulator.manipulate(uri);
   // The picker's own width and height can be 0, or ignore the EXIF rotation.
-  const { width, height } = await context.renderAsync();
+  const original = await context.renderAsync();
+  const { width, height } = original;
   if (Math.max(width, height) > MAX_PHOTO_SIDE_PX) {
     context.resize(width >= height ? { width: MAX_PHOTO_SIDE_PX } : { height: MAX_PHOTO_SIDE_PX });
   }
   const image = await context.renderAsync();
   const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // Frees the full-size bitmap now instead of at the next garbage collection.
+  [context, original, image].forEach((sharedObject) => sharedObject.release());
   return jpeg.uri;
 }
 

@@ -24,6 +24,7 @@ export const imagePicker = {
 function manipulate(uri) {
   let { width, height } = JSON.parse(new File(uri).textSync());
   return {
+    release: jest.fn(),
     resize(size) {
       const scale = size.width ? size.width / width : size.height / height;
       [width, height] = [Math.round(width * scale), Math.round(height * scale)];
@@ -31,6 +32,7 @@ function manipulate(uri) {
     renderAsync: async () => ({
       width,
       height,
+      release: jest.fn(),
       saveAsync: async ({ format }) => ({
         uri: writeCacheImage('ImageManipulator', { width, height, format }),
       }),

@@ -13,6 +13,7 @@ module.exports = defineConfig({
   globalSetup: './globalSetup.js',
   fullyParallel: true,
   workers: 2,
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 4 * 60 * 1000,
   expect: { timeout: 20000 },

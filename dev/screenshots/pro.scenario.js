@@ -60,6 +60,14 @@ test('photos after a purchase', async ({ app }) => {
   await app.tap('View photo 1');
   await app.capture('photo-viewer', 'Remove photo');
   await app.tap('Close');
+  await app.page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.includes('/photos/'))
+      .forEach((key) => localStorage.removeItem(key)),
+  );
+  await app.tap('View photo 1');
+  await app.capture('photo-viewer-missing', 'no longer on your phone');
+  await app.tap('Close');
   await app.tap('Save');
   await app.openTab('Settings');
   await app.capture('settings-pro', 'PantryFlag Pro');

@@ -22,7 +22,12 @@ test.describe('with the camera allowed', () => {
     await app.completeOnboarding();
     await app.capture('result-red', '1 open recall lists this barcode');
     await app.capture('result-red-advice', 'Return it to the store');
-    await app.tap('Back');
+  });
+
+  test('the frame', async ({ app }) => {
+    // Without its decoder the camera reads nothing, so the screen stays on Scan.
+    await app.page.route(/\.wasm/, () => undefined);
+    await app.completeOnboarding();
     await app.capture('scan', 'Point at the barcode');
     await app.control('setFault', 'offline');
     await app.capture('scan-offline', 'Offline. Saved results');

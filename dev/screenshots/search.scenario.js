@@ -17,6 +17,11 @@ test('search results', async ({ app }) => {
   await app.control('setFault', null);
   await app.fill('Search recalls', 'peanut butter');
   await app.capture('search-end', 'That’s every report that matches.');
+  await app.fill('Search recalls', 'cheese');
+  await app.waitForText('33 reports match');
+  await app.stallRequests();
+  await scrollToEnd(app);
+  await app.capture('search-loading-more', 'Search recalls');
 });
 
 test('search states without rows', async ({ app }) => {
@@ -58,4 +63,10 @@ test('recall detail', async ({ app }) => {
   await app.tap('Mark pantry items');
   await app.tapFirstText('Rolled Oats');
   await app.capture('mark-items', 'A marked item stays red');
+  await app.tap('Save marks');
+  await app.tap('Back');
+  await app.tap('Back');
+  await app.openTab('Pantry');
+  await app.tapText('Marked by you');
+  await app.capture('item-marked', 'Remove my mark');
 });

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { execFileSync } from 'node:child_process';
 import { buildItem } from '../../test/builders';
 import { addToDate } from '../../utils/dates';
-import { listAxisTicks, summarizeWeeks } from '../spending';
+import { computeAverageCents, listAxisTicks, summarizeWeeks } from '../spending';
 
 /** Runs `summarizeWeeks` in a child process, since Node fixes the time zone of a Jest worker. */
 function summarizeInTimeZone(timeZone, purchaseDates, today) {
@@ -62,6 +62,14 @@ test('the weeks hold exactly the purchases of their 84 days', () => {
       expect(weeks.map((week) => week.items.length)).toEqual(expectedCounts);
     }),
   );
+});
+
+test('the average covers the finished weeks since the first purchase', () => {
+  const items = [
+    buildItem({ priceCents: 1000, purchaseDate: '2026-12-28' }),
+    buildItem({ priceCents: 1, purchaseDate: '2027-01-11' }),
+  ];
+  expect(computeAverageCents(summarizeWeeks(items, '2027-01-11'))).toBe(500);
 });
 
 test('the axis reaches the highest bar, in whole dollars', () => {

@@ -77,7 +77,7 @@ export default function RecheckSummary({ onOpenItem }) {
           icon="refresh"
           title={`${formatCount(checkedCount, 'item')} rechecked`}
           message={joinDetails(
-            `${recalledCount} recalled in all`,
+            recalledCount > 0 ? `${recalledCount} flagged in your pantry` : 'Nothing is flagged',
             !stopReason &&
               namedCount > 0 &&
               `${namedCount} without a barcode searched by name only`,

@@ -77,11 +77,16 @@ function listSpans(run) {
   return spans;
 }
 
+/** "411 1234567890 6" may be an item number, ten digits and a pack size that pass the check. */
+const mayBeTableRow = ({ shape, digits }) =>
+  /^[23]-(10|5-5)-1$/.test(shape) && digits[digits.length - 13] !== '0';
+
 /** Returns the `digitEnd` of each ten digits that belong to a complete code or a phone number. */
 function findClaimedCoreEnds(spans, text) {
   const coreEnds = new Set();
-  for (const { isComplete, shape, digitEnd, start } of spans) {
-    if (isComplete) coreEnds.add(digitEnd - 1);
+  for (const span of spans) {
+    const { isComplete, shape, digitEnd, start } = span;
+    if (isComplete && !mayBeTableRow(span)) coreEnds.add(digitEnd - 1);
     if (shape === PHONE_NUMBER_SHAPE && !isPrecededBy(BARCODE_LABEL_LOOKBEHIND, text, start)) {
       coreEnds.add(digitEnd);
     }

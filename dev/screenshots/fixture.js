@@ -3,7 +3,8 @@ const { expect, test: baseTest } = require('@playwright/test');
 const { listInaccessibleControls, scaleText } = require('./pageScripts');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const LAYOUT_DELAY_MS = 300;
+const COLOR_SCHEME_DELAY_MS = 100;
+const LAYOUT_DELAY_MS = 250;
 const LARGE_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 const VARIANTS = [
@@ -20,9 +21,11 @@ function createDriver(page, devTools) {
   const findField = (label) => findVisible(page.getByLabel(label, { exact: true }));
 
   async function applyVariant({ phone: { width, height, insets }, colorScheme, textScale = 1 }) {
+    // Chromium drops the change event if a resize makes the page read the media query first.
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(COLOR_SCHEME_DELAY_MS);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
-    await page.emulateMedia({ colorScheme });
     if (textScale !== 1) await page.evaluate(scaleText, textScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
   }

@@ -2,7 +2,7 @@ const { test } = require('./fixture');
 
 test('onboarding and a denied camera', async ({ app }) => {
   await app.launch();
-  await app.capture('onboarding', 'Know what’s recalled');
+  await app.capture('onboarding', 'Scan any grocery barcode');
   await app.tap('Continue');
   await app.capture('scan-denied', 'Camera access is off');
   await app.tap('Recent scans');

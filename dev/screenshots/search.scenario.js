@@ -69,4 +69,6 @@ test('recall detail', async ({ app }) => {
   await app.openTab('Pantry');
   await app.tapText('Marked by you');
   await app.capture('item-marked', 'Remove my mark');
+  await app.tap('Check now');
+  await app.capture('result-green-marked', 'You marked this product');
 });

@@ -57,6 +57,21 @@ test('a code matches in any grouping, between any other numbers', () => {
   );
 });
 
+test('ten digits match between an item number and a pack size', () => {
+  const itemNumberArbitrary = fc
+    .integer({ min: 10, max: 999 })
+    .filter((number) => !/^\d0\d$/.test(number));
+  fc.assert(
+    fc.property(
+      createCodeArbitrary(12),
+      itemNumberArbitrary,
+      fc.nat(9),
+      (code, itemNumber, packSize) =>
+        isMatch(code, `Item ${itemNumber} ${code.slice(1, 11)} ${packSize} per case`),
+    ),
+  );
+});
+
 test('a complete code with another first digit does not match', () => {
   fc.assert(
     fc.property(createCodeArbitrary(12), fc.integer({ min: 1, max: 9 }), (code, offset) => {

@@ -17,6 +17,7 @@ import { selectProduct, selectResult } from '../../store/selectors/results';
 import { selectNow } from '../../store/selectors/session';
 import { formatAge, formatDate } from '../../utils/format';
 import FreshnessNotices from './FreshnessNotices';
+import MarkedNotice from './MarkedNotice';
 import MatchedRecalls from './MatchedRecalls';
 import ProductCard from './ProductCard';
 import ProductNameSheet from './ProductNameSheet';
@@ -76,6 +77,7 @@ export default function ResultScreen({ navigation, route }) {
           />
         }
       >
+        {outcome === 'green' && <MarkedNotice gtin={gtin} onOpenRecall={handleOpenRecall} />}
         {hasVerdict && <FreshnessNotices result={result} />}
         {!hasVerdict && outcome !== 'checking' && (
           <UncheckedDetails

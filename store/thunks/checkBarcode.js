@@ -77,7 +77,7 @@ const fillInDataDate =
 const describeFailure = (error) =>
   error.status === 429
     ? 'The recall service is busy. Try again in a minute.'
-    : 'No answer from the recall service.';
+    : 'The recall check failed.';
 
 const runCheck =
   (attempt) =>

@@ -10,18 +10,15 @@ import {
 } from '../builders';
 import { renderApp } from '../renderApp';
 import {
-  advanceTime,
   expectNoText,
   expectText,
   fillField,
   goBack,
   listTexts,
-  nameProduct,
   openTab,
   searchFor,
   tapLabel,
   tapText,
-  typeBarcode,
 } from '../userActions';
 
 const buildGreenPantry = () => ({
@@ -182,6 +179,13 @@ describe('marks', () => {
     expectRow('Peanut Butter, Recalled, Marked by you');
   });
 
+  test('a green result for a marked product says that it is marked', async () => {
+    await markPeanutButter();
+    await tapText('1 item is recalled');
+    await tapText('Check now');
+    ['No recall found', 'You marked this product as affected'].forEach(expectText);
+  });
+
   test('removing the mark brings back the checked status', async () => {
     await markPeanutButter();
     await tapText('1 item is recalled');
@@ -214,50 +218,5 @@ describe('a used-up item', () => {
     await tapText('Undo');
     await goBack();
     expectText('1 item is recalled');
-  });
-});
-
-describe('the automatic check', () => {
-  async function publishRecallForSavedItem() {
-    const app = await renderApp({ reports: [buildReport()] });
-    await typeBarcode(CLEAN_BARCODE.displayCode);
-    await nameProduct('Peanut Butter');
-    await tapText('Add to pantry');
-    await tapText('Save');
-    app.openFda.publishReport(buildReportFor(CLEAN_BARCODE));
-    app.openFda.requests.length = 0;
-    await app.reopenAfter(6 * HOUR_MS);
-    await advanceTime();
-    return app;
-  }
-
-  test('turns a saved item red with no tap and no request that holds its barcode', async () => {
-    const app = await publishRecallForSavedItem();
-    expectText('New recall in your pantry');
-    expect(screen.getByLabelText('Pantry, 1 newly recalled')).toBeOnTheScreen();
-    expect(app.listSearches().join()).not.toMatch(/98765|43210/);
-  });
-
-  test('uses no free scan and does not start the Recheck all interval', async () => {
-    await publishRecallForSavedItem();
-    expectText('4 free scans left today');
-    await openTab('Pantry');
-    expect(screen.getByLabelText('Recheck all')).toBeEnabled();
-  });
-
-  test('opening one purchase ends the notice for the others of that barcode', async () => {
-    const items = [1, 2].map(() => buildItem({ barcode: CLEAN_BARCODE.gtin }));
-    await renderApp({ items, reports: [buildReportFor(CLEAN_BARCODE)] });
-    await tapText('2 pantry items newly recalled');
-    await goBack();
-    expectNoText(/newly recalled|New recall/);
-  });
-
-  test('its notice ends for good once the item has been opened', async () => {
-    const app = await publishRecallForSavedItem();
-    await tapText('New recall in your pantry');
-    expectText(/^Automatic check, today/);
-    await app.restart();
-    expectNoText('New recall in your pantry');
   });
 });

@@ -97,7 +97,7 @@ test('results without a verdict', async ({ app }) => {
   await app.capture('result-needs-connection', 'Needs a connection');
   await app.stallRequests();
   await app.tap('Try again');
-  await app.capture('result-checking', 'Checking…');
+  await app.capture('result-checking', 'Looking through recall reports');
 });
 
 test('a stale result offline', async ({ app }) => {

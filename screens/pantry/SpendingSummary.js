@@ -29,7 +29,7 @@ export default function SpendingSummary({ onPress }) {
             currentWeek.unpricedCount > 0 && `${currentWeek.unpricedCount} unpriced`,
           )}
         </AppText>
-        <AppText variant="display" color={colors.onDark}>
+        <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit color={colors.onDark}>
           {formatCents(currentWeek.totalCents)}
         </AppText>
       </View>

@@ -13,7 +13,7 @@ const MAX_DISPLAY_TITLE_LENGTH = 15;
 
 // Only a verdict is red or green. Waiting is grey, so that it cannot be mistaken for green.
 export const VERDICT_STYLES = {
-  checking: { gradientName: 'grey', title: 'Checking…', summary: 'Looking through recall reports' },
+  checking: { gradientName: 'grey', title: 'Checking', summary: 'Looking through recall reports' },
   red: { gradientName: 'red', icon: 'warning', title: 'Recalled' },
   green: {
     gradientName: 'green',

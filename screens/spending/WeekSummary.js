@@ -19,7 +19,9 @@ export default function WeekSummary({ week, isCurrent, averageCents }) {
         <AppText variant="overline">
           {joinDetails(isCurrent && 'This week', formatWeekRange(week.weekStart))}
         </AppText>
-        <AppText variant="display">{formatCents(week.totalCents)}</AppText>
+        <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          {formatCents(week.totalCents)}
+        </AppText>
         <AppText variant="caption">
           {joinDetails(
             formatCount(week.items.length, 'purchase'),

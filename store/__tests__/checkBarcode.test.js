@@ -41,16 +41,29 @@ test('a scan made before storage has loaded gets the right verdict', async () =>
   expect(getOutcome(store, RECALLED_BARCODE)).toBe('red');
 });
 
-test('no green is shown while the snapshot file is still being read', async () => {
-  const phone = createPhone([buildSnapshotOnlyReport()]);
-  await launchOnboardedStore(phone);
-  const [snapshotText, provideSnapshotText] = createDeferred();
-  const store = await launchStore(phone, { snapshotFile: { readText: () => snapshotText } });
-  await scanBarcode(store, RECALLED_BARCODE);
-  expect(getOutcome(store, RECALLED_BARCODE)).toBe('checking');
-  provideSnapshotText(phone.snapshotText);
-  await settleTasks();
-  expect(getOutcome(store, RECALLED_BARCODE)).toBe('red');
+describe('a scan made while the snapshot file is being read', () => {
+  async function scanDuringRead() {
+    const phone = createPhone([buildSnapshotOnlyReport()]);
+    await launchOnboardedStore(phone);
+    const [snapshotText, provideSnapshotText] = createDeferred();
+    const store = await launchStore(phone, { snapshotFile: { readText: () => snapshotText } });
+    await scanBarcode(store, RECALLED_BARCODE);
+    return { store, finishRead: () => provideSnapshotText(phone.snapshotText) };
+  }
+
+  test('shows no green in the meantime', async () => {
+    const { store } = await scanDuringRead();
+    expect(getOutcome(store, RECALLED_BARCODE)).toBe('checking');
+  });
+
+  test('stores the snapshot’s match as its verdict', async () => {
+    const { store, finishRead } = await scanDuringRead();
+    finishRead();
+    await settleTasks();
+    expect(store.getState().records.checks[RECALLED_BARCODE.gtin]).toMatchObject([
+      { verdict: 'red' },
+    ]);
+  });
 });
 
 test('a scan does not wait for the snapshot’s download', async () => {

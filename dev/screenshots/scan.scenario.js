@@ -100,6 +100,17 @@ test('results without a verdict', async ({ app }) => {
   await app.capture('result-checking', 'Looking through recall reports');
 });
 
+test('Recent scans while the snapshot file is read', async ({ app }) => {
+  await app.completeOnboarding();
+  await app.control('loadSamplePantry');
+  await app.page.evaluate(() => {
+    const snapshotFile = { readText: () => new Promise(() => undefined) };
+    globalThis.devController.restartApp('sample', { snapshotFile });
+  });
+  await app.tap('Recent scans');
+  await app.capture('recent-scans-loading', 'Opening a saved result');
+});
+
 test('a stale result offline', async ({ app }) => {
   await app.completeOnboarding();
   await app.control('loadSamplePantry');

@@ -6,11 +6,13 @@ import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import ScrollPage from '../../components/ScrollPage';
+import Skeleton from '../../components/Skeleton';
 import StatusCard from '../../components/StatusCard';
 import { formatBarcode } from '../../domain/barcode';
 import { getRecallTitle } from '../../domain/recallTitle';
 import { selectRecentScans } from '../../store/selectors/results';
 import { selectToday } from '../../store/selectors/session';
+import { selectIsSnapshotLoaded } from '../../store/selectors/snapshot';
 import { storedResultOpened } from '../../store/slices/scansSlice';
 import { formatCount, formatDayAndTime, joinDetails } from '../../utils/format';
 import { capitalizeText } from '../../utils/text';
@@ -19,6 +21,8 @@ export default function RecentScansScreen({ navigation }) {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const scans = useSelector(selectRecentScans);
+  // The rows wait for the snapshot, which may list a barcode whose stored verdict is green.
+  const isSnapshotLoaded = useSelector(selectIsSnapshotLoaded);
   const today = useSelector(selectToday);
 
   function handleOpen(barcode) {
@@ -56,10 +60,11 @@ export default function RecentScansScreen({ navigation }) {
         </ScrollPage>
       ) : (
         <CardList
-          data={scans}
+          data={isSnapshotLoaded ? scans : []}
           keyExtractor={(scan) => scan.barcode.gtin}
           renderCard={renderScan}
           header={<AppText variant="caption">Opening a saved result doesn’t use a scan.</AppText>}
+          footer={!isSnapshotLoaded && <Skeleton label="Loading recent scans" cardCount={3} />}
           bottomInset={insets.bottom}
         />
       )}

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HOUR_MS, MINUTE_MS } from '../../constants/limits';
-import { buildReportFor, CLEAN_BARCODE, RECALLED_BARCODE } from '../builders';
+import { buildCheck, buildReportFor, CLEAN_BARCODE, RECALLED_BARCODE } from '../builders';
 import { renderApp } from '../renderApp';
+import { createDeferred } from '../storeActions';
 import {
   advanceTime,
   expectNoText,
@@ -133,6 +134,17 @@ describe('Recent scans', () => {
 
     expectText('May be contaminated with Listeria monocytogenes.');
     expect(app.listBarcodeRequests()).toHaveLength(1);
+  });
+
+  test('shows no stored green before the snapshot file has been read', async () => {
+    const snapshotFile = { readText: () => createDeferred()[0] };
+    await renderApp({
+      checks: [buildCheck(CLEAN_BARCODE.gtin)],
+      serviceOverrides: { snapshotFile },
+    });
+    await tapText('Recent scans');
+    expect(screen.getByLabelText('Loading recent scans')).toBeOnTheScreen();
+    expectNoText('No recall');
   });
 
   test('lists the latest scan first', async () => {

@@ -160,13 +160,13 @@ const CODE_PRINTERS = [
 const GENERATED_ROW_COUNT = 48;
 
 function generateRow(_, index) {
-  const pick = (values) => values[index % values.length];
-  const [classification, reason] = pick(REASONS);
-  const name = `${pick(FIRMS)} ${pick(PRODUCTS)}, ${4 + (index % 13)} oz`;
+  const pickValue = (values) => values[index % values.length];
+  const [classification, reason] = pickValue(REASONS);
+  const name = `${pickValue(FIRMS)} ${pickValue(PRODUCTS)}, ${4 + (index % 13)} oz`;
   const code = appendCheckDigit(`0${70001 + (index % FIRMS.length)}${10000 + index}`);
   return [
-    (index % 4 === 0 ? name.toUpperCase() : name) + pick(CODE_PRINTERS)(code),
-    `${pick(FIRMS)} Foods, Inc.`,
+    (index % 4 === 0 ? name.toUpperCase() : name) + pickValue(CODE_PRINTERS)(code),
+    `${pickValue(FIRMS)} Foods, Inc.`,
     reason,
     {
       classification,

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 
-/** Returns `[run, isRunning]`. `run` ignores calls, such as a double tap, until `action` settles. */
+/** Returns `[runAction, isRunning]`. `runAction` ignores calls, such as a double tap, until `action` settles. */
 export function useExclusiveAction(action) {
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  async function run(...args) {
+  async function runAction(...args) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -17,5 +17,5 @@ export function useExclusiveAction(action) {
     }
   }
 
-  return [run, isRunning];
+  return [runAction, isRunning];
 }

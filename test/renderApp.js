@@ -60,7 +60,7 @@ export async function renderApp({
   };
   const services = { ...createServices(), ...standIns };
 
-  async function launch(overrides) {
+  async function mountApp(overrides) {
     render(<App services={{ ...createServices(), ...standIns, ...overrides }} />);
     await advanceTime();
   }
@@ -73,7 +73,7 @@ export async function renderApp({
       app: { ...ONBOARDED_RECORDS.app, usage: { day: toLocalDate(Date.now()), scansUsed } },
     });
   }
-  await launch(serviceOverrides);
+  await mountApp(serviceOverrides);
 
   return {
     ...services,
@@ -97,7 +97,7 @@ export async function renderApp({
 
     async restart(overrides) {
       screen.unmount();
-      await launch(overrides);
+      await mountApp(overrides);
     },
   };
 }

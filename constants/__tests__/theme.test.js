@@ -16,18 +16,18 @@ function computeContrast(pair) {
 }
 
 function listTextPairs({ colors, tints, gradients }) {
-  const combine = (texts, backgrounds) =>
+  const listPairs = (texts, backgrounds) =>
     texts.flatMap((text) => backgrounds.map((background) => [text, background]));
   const darkSurfaces = [colors.header, colors.camera, colors.cameraPanel];
   const tintList = Object.values(tints);
   return [
-    ...combine(
+    ...listPairs(
       [colors.heading, colors.body, colors.secondary, colors.link, tints.red.text],
       [colors.page, colors.warmPage, colors.card, colors.input, tints.teal.fill],
     ),
-    ...combine([colors.heading], [colors.highlight, tints.amber.fill]),
-    ...combine([colors.onDarkMuted, colors.accent], darkSurfaces),
-    ...combine(
+    ...listPairs([colors.heading], [colors.highlight, tints.amber.fill]),
+    ...listPairs([colors.onDarkMuted, colors.accent], darkSurfaces),
+    ...listPairs(
       [colors.onDark],
       [
         ...darkSurfaces,

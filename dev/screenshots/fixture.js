@@ -32,47 +32,47 @@ function createDriver(page, devTools) {
 
   const app = {
     page,
-    tap: (name, role = 'button') =>
+    tapControl: (name, role = 'button') =>
       findVisible(page.getByRole(role, { name, exact: typeof name === 'string' })).click(),
     tapText: (text) => findText(text).click(),
     tapFirstText: (text) => page.getByText(text).filter({ visible: true }).first().click(),
-    openTab: (name) => app.tap(new RegExp(`^${name}`), 'tab'),
-    fill: (label, text) => findField(label).fill(text),
+    openTab: (name) => app.tapControl(new RegExp(`^${name}`), 'tab'),
+    fillField: (label, text) => findField(label).fill(text),
     waitForText: (text) => expect(findText(text)).toBeVisible(),
 
     /** Calls a method of dev/devController.js. */
-    control: (methodName, ...args) =>
+    callController: (methodName, ...args) =>
       page.evaluate(
         ([name, values]) => globalThis.devController[name](...values),
         [methodName, args],
       ),
 
     /** Makes the sample source leave every request unanswered, until the next `setFault`. */
-    stallRequests: () => app.control('setFault', 'stall'),
+    stallRequests: () => app.callController('setFault', 'stall'),
 
-    async launch() {
+    async openPage() {
       await applyVariant(VARIANTS[3]);
       await page.goto('/');
       await app.waitForText('Dev menu');
-      await app.control('hideBar');
+      await app.callController('hideBar');
     },
 
     async completeOnboarding() {
-      await app.launch();
-      await app.tap('Continue');
+      await app.openPage();
+      await app.tapControl('Continue');
       await page.waitForFunction(() =>
         Object.keys(localStorage).some((key) => key.endsWith('/snapshot')),
       );
     },
 
     async typeBarcode(code) {
-      await app.tap('Type code');
-      await app.fill('Barcode digits', code);
-      await app.tap('Check for recalls');
+      await app.tapControl('Type code');
+      await app.fillField('Barcode digits', code);
+      await app.tapControl('Check for recalls');
     },
 
     /** Waits for `text`, and saves the screen in each variant with that text in view. */
-    async capture(name, text) {
+    async captureScreen(name, text) {
       await app.waitForText(text);
       for (const variant of VARIANTS) {
         await applyVariant(variant);

@@ -83,14 +83,14 @@ export const refreshSnapshot =
     if (!selectIsOnboardingDone(getState()) || selectIsSnapshotRefreshing(getState())) return;
     const dataEpoch = selectDataEpoch(getState());
     const isCurrent = () => selectDataEpoch(getState()) === dataEpoch;
-    const report = (tone, message) =>
+    const reportOutcome = (tone, message) =>
       isUserRequest && isCurrent() && dispatch(toastShown(tone, message));
 
     dispatch(snapshotRefreshChanged(true));
     try {
       await dispatch(loadSnapshot());
       if (!(await dispatch(refreshConnectivity()))) {
-        report('error', 'Refreshing needs a connection.');
+        reportOutcome('error', 'Refreshing needs a connection.');
         return;
       }
       const knownDate = isUserRequest ? null : getFreshDataDate(getState());
@@ -98,10 +98,13 @@ export const refreshSnapshot =
       if (isCurrent() && (isUserRequest || dataDate !== selectSnapshot(getState())?.dataDate)) {
         await dispatch(downloadSnapshot(dataDate, dataEpoch));
       }
-      report('success', 'The recall list is up to date.');
+      reportOutcome('success', 'The recall list is up to date.');
     } catch (error) {
       logError('refreshSnapshot', error);
-      report('error', 'Couldn’t refresh the recall list. Check your connection and free space.');
+      reportOutcome(
+        'error',
+        'Couldn’t refresh the recall list. Check your connection and free space.',
+      );
     } finally {
       if (isCurrent()) dispatch(snapshotRefreshChanged(false));
     }

@@ -12,16 +12,17 @@ export const createErrorResponse = (status, code, message) => ({
 });
 
 function findRefusal(url, { search, limit, skip }) {
-  const refuse = (message) => createErrorResponse(400, 'BAD_REQUEST', message);
+  const createBadRequest = (message) => createErrorResponse(400, 'BAD_REQUEST', message);
   if (url.href.length > MAX_URL_BYTES)
     return createErrorResponse(414, 'URI_TOO_LONG', 'URI too long');
   if (url.pathname !== '/food/enforcement.json')
     return createErrorResponse(404, 'NOT_FOUND', 'Not found');
   const unknownName = [...url.searchParams.keys()].find((name) => !PARAMETER_NAMES.includes(name));
-  if (unknownName) return refuse(`Invalid parameter: ${unknownName}`);
-  if (!SEARCH_CHARACTERS_PATTERN.test(search)) return refuse(`Search not supported: ${search}`);
+  if (unknownName) return createBadRequest(`Invalid parameter: ${unknownName}`);
+  if (!SEARCH_CHARACTERS_PATTERN.test(search))
+    return createBadRequest(`Search not supported: ${search}`);
   if (!(limit <= MAX_LIMIT && skip <= MAX_SKIP))
-    return refuse(`Invalid limit ${limit} or skip ${skip}`);
+    return createBadRequest(`Invalid limit ${limit} or skip ${skip}`);
   if (limit === MAX_LIMIT)
     return createErrorResponse(403, 'API_KEY_MISSING', 'No api_key was supplied');
   return null;
